@@ -1,0 +1,381 @@
+openapi: 3.0.3
+info:
+  title: Floorsight API
+  version: 1.0.0
+  description: |
+    Instants are RFC 3339, dates are `YYYY-MM-DD` in the store's time zone, and a figure
+    without data is `null`. A store outside the member's access answers 404, like an
+    unknown id; an operation that the role lacks answers 403.
+
+    A request body may hold 256 KiB, or the operation's `x-max-body-bytes`. An operation
+    marked `x-validated-by-handler` has a large body that its handler validates.
+security:
+  - memberToken: []
+
+paths:
+  # Health
+
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Check that the process is up
+      security: []
+      responses:
+        '200': { description: The process is up. }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Check that PostgreSQL and Redis answer
+      security: []
+      responses:
+        '200': { description: Both answer. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Accounts
+
+  /auth/lookup:
+    post:
+      operationId: lookUpOrganisation
+      summary: Find an organisation by its hostname
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [hostname]
+              properties:
+                hostname: { type: string }
+      responses:
+        '200':
+          description: The organisation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OrganisationLookup' }
+        default: { $ref: '#/components/responses/Error' }
+  /orgs:
+    post:
+      operationId: createOrganisation
+      summary: Create an organisation and sign its first admin in
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrganisationInput' }
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Start a session
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Credentials' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: Revoke the current session
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      operationId: getAccount
+      summary: Get the signed-in member and their organisation
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Members
+
+  # Stores
+
+  /stores:
+    post:
+      operationId: createStore
+      summary: Create a store (admin)
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StoreInput' }
+      responses:
+        '201':
+          description: The store.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Store' }
+        default: { $ref: '#/components/responses/Error' }
+  /store-directory:
+    get:
+      operationId: getStoreDirectory
+      summary: List the member's stores by name, without figures
+      responses:
+        '200':
+          description: The stores.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Store' }
+        default: { $ref: '#/components/responses/Error' }
+  /stores/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getStore
+      summary: Get a store
+      responses:
+        '200':
+          description: The store.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Store' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateStore
+      summary: Update a store (admin)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StoreInput' }
+      responses:
+        '200':
+          description: The store.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Store' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteStore
+      summary: Delete a store with its areas, records, clips and files (admin)
+      responses:
+        '204': { description: The store is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Store groups
+
+  # Areas
+
+  # Metrics
+
+  # Ranking, peak hours and forecast
+
+  # Imports, ingest and data health
+
+  # Transactions
+
+  # Files and clips
+
+  # Events
+
+  # Recommendations
+
+components:
+  securitySchemes:
+    memberToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+
+  parameters:
+    PathId:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: |
+        A random value that the client repeats when it retries a create. Requests with the
+        same key address the same entity, so a retry makes no duplicate.
+      schema: { type: string, minLength: 16, maxLength: 128 }
+
+  responses:
+    Error:
+      description: The request failed.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+
+  schemas:
+    Id:
+      type: string
+      description: An opaque identifier.
+      x-go-type: uuid.UUID
+      x-go-type-import: { path: github.com/google/uuid }
+    Date:
+      type: string
+      format: date
+      x-go-type: calendar.Date
+      x-go-type-import: { path: floorsight/server/internal/calendar }
+    Name:
+      type: string
+      maxLength: 100
+      pattern: '\S'
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, description: A stable identifier of the cause. }
+        message: { type: string, description: Technical English. }
+        fields:
+          type: object
+          description: The error code of each invalid request field.
+          additionalProperties: { type: string }
+
+    # Accounts
+
+    Role:
+      type: string
+      enum: [admin, analyst, storeManager]
+    Credentials:
+      type: object
+      required: [hostname, email, password]
+      properties:
+        hostname: { type: string }
+        email: { type: string }
+        password: { type: string }
+    OrganisationInput:
+      type: object
+      required: [hostname, name, email, password]
+      properties:
+        hostname:
+          type: string
+          description: 3 to 40 of a-z, 0-9 and hyphen, after trimming and lower-casing.
+        name: { $ref: '#/components/schemas/Name' }
+        email: { type: string }
+        password: { type: string, description: 8 to 72 bytes of UTF-8. }
+    OrganisationLookup:
+      type: object
+      required: [orgId, name]
+      properties:
+        orgId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+    Organisation:
+      type: object
+      required: [id, hostname, name, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        hostname: { type: string }
+        name: { type: string }
+        createdAt: { type: string, format: date-time }
+    Account:
+      type: object
+      required: [member, organisation]
+      properties:
+        member: { $ref: '#/components/schemas/Member' }
+        organisation: { $ref: '#/components/schemas/Organisation' }
+    Session:
+      type: object
+      required: [token, member, organisation]
+      properties:
+        token: { type: string, description: A bearer token that lasts 90 days. }
+        member: { $ref: '#/components/schemas/Member' }
+        organisation: { $ref: '#/components/schemas/Organisation' }
+
+    # Members
+
+    Member:
+      type: object
+      required: [id, orgId, userId, email, role, storeIds, canViewVideo]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        storeIds:
+          type: array
+          description: The assigned stores; empty means none. An admin sees every store.
+          items: { $ref: '#/components/schemas/Id' }
+        canViewVideo: { type: boolean }
+
+    # Stores
+
+    ClockTime:
+      type: string
+      pattern: '^([01]\d|2[0-3]):[0-5]\d$'
+    OpeningHours:
+      type: object
+      description: A `close` at or before `open` falls on the next day.
+      required: [weekday, open, close]
+      properties:
+        weekday:
+          { type: integer, minimum: 0, maximum: 6, description: 0 is Sunday. }
+        open: { $ref: '#/components/schemas/ClockTime' }
+        close: { $ref: '#/components/schemas/ClockTime' }
+    StoreInput:
+      type: object
+      required: [name, timeZone, currency]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        timeZone: { type: string, maxLength: 64, description: An IANA name. }
+        currency: { type: string, maxLength: 3, description: An ISO 4217 code. }
+        openingHours:
+          type: array
+          description: One entry per open weekday.
+          maxItems: 7
+          items: { $ref: '#/components/schemas/OpeningHours' }
+    Store:
+      type: object
+      required: [id, orgId, name, timeZone, currency, openingHours, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        timeZone: { type: string }
+        currency: { type: string }
+        openingHours:
+          type: array
+          items: { $ref: '#/components/schemas/OpeningHours' }
+        createdAt: { type: string, format: date-time }
+
+    # Store groups
+
+    # Areas
+
+    # Metrics
+
+    # Ranking, peak hours and forecast
+
+    # Imports, ingest and data health
+
+    # Transactions
+
+    # Files and clips
+
+    # Events
+
+    # Recommendations

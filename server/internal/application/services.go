@@ -1,0 +1,33 @@
+package application
+
+import (
+	"context"
+	"errors"
+
+	"floorsight/server/internal/account"
+	"floorsight/server/internal/httpapi"
+	"floorsight/server/internal/retailstore"
+)
+
+// backgroundLoop runs until its context ends. An error stops the server.
+type backgroundLoop func(context.Context) error
+
+// createServices builds the domain services and registers their task handlers.
+func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []backgroundLoop) {
+	handlers = &httpapi.Handlers{
+		CheckReadiness: func(ctx context.Context) error {
+			return errors.Join(deps.db.WithContext(ctx).Exec("SELECT 1").Error, deps.redis.Ping(ctx).Err())
+		},
+	}
+
+	handlers.Accounts = &account.Service{
+		DB:           deps.db,
+		Now:          deps.Now,
+		JWTSecret:    []byte(deps.Settings.JWTSecret),
+		PasswordCost: deps.PasswordCost,
+	}
+
+	handlers.Stores = &retailstore.Service{DB: deps.db, Now: deps.Now}
+
+	return handlers, loops
+}

@@ -1,0 +1,19 @@
+package database
+
+import (
+	"errors"
+
+	"github.com/jackc/pgx/v5/pgconn"
+)
+
+// SQLSTATE codes.
+const (
+	characterNotInRepertoire = "22021"
+	untranslatableCharacter  = "22P05"
+)
+
+// IsInvalidText reports whether PostgreSQL refused text with a NUL character or invalid UTF-8.
+func IsInvalidText(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && (postgresError.Code == characterNotInRepertoire || postgresError.Code == untranslatableCharacter)
+}

@@ -1,0 +1,61 @@
+package httpapi
+
+import (
+	"errors"
+	"fmt"
+	"net/http"
+
+	"github.com/labstack/echo/v4"
+
+	"floorsight/server/internal/apperror"
+	"floorsight/server/internal/database"
+)
+
+// statusClientClosedRequest is nginx's status for a request that its client abandoned.
+const statusClientClosedRequest = 499
+
+var statusesByKind = map[apperror.Kind]int{
+	apperror.Malformed:       http.StatusBadRequest,
+	apperror.Unauthenticated: http.StatusUnauthorized,
+	apperror.Forbidden:       http.StatusForbidden,
+	apperror.NotFound:        http.StatusNotFound,
+	apperror.Conflict:        http.StatusConflict,
+	apperror.TooLarge:        http.StatusRequestEntityTooLarge,
+	apperror.Invalid:         http.StatusUnprocessableEntity,
+	apperror.RateLimited:     http.StatusTooManyRequests,
+	apperror.Unavailable:     http.StatusServiceUnavailable,
+}
+
+func writeError(err error, c echo.Context) {
+	if c.Response().Committed {
+		return
+	}
+	status, body := describeError(err)
+	if c.Request().Context().Err() != nil {
+		status = statusClientClosedRequest
+	}
+	// A failed write means that the client is gone.
+	_ = c.JSON(status, body)
+}
+
+// describeError maps an error to its response. It hides the text of an unexpected error.
+func describeError(err error) (int, Error) {
+	if appError, ok := errors.AsType[*apperror.Error](err); ok {
+		return statusesByKind[appError.Kind], Error{Code: appError.Code, Message: appError.Message, Fields: appError.Fields}
+	}
+	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		message := fmt.Sprintf("request body exceeds %d bytes", sizeError.Limit)
+		return http.StatusRequestEntityTooLarge, Error{Code: "bodyTooLarge", Message: message}
+	}
+	if httpError, ok := errors.AsType[*echo.HTTPError](err); ok && httpError.Code < http.StatusInternalServerError {
+		code := "malformedRequest"
+		if httpError.Code == http.StatusNotFound {
+			code = "notFound"
+		}
+		return httpError.Code, Error{Code: code, Message: fmt.Sprint(httpError.Message)}
+	}
+	if database.IsInvalidText(err) {
+		return http.StatusUnprocessableEntity, Error{Code: "invalidValue", Message: "text contains a NUL character or invalid UTF-8"}
+	}
+	return http.StatusInternalServerError, Error{Code: "internalError", Message: "internal server error"}
+}

@@ -1,0 +1,53 @@
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/labstack/echo/v4"
+	"github.com/labstack/echo/v4/middleware"
+)
+
+// logRequests logs the route pattern rather than the URI, and no address or member, so the
+// log holds no identity.
+func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
+	return middleware.RequestLoggerWithConfig(middleware.RequestLoggerConfig{
+		HandleError: true,
+		LogError:    true,
+		LogLatency:  true,
+		LogValuesFunc: func(c echo.Context, values middleware.RequestLoggerValues) error {
+			level := slog.LevelInfo
+			attributes := []slog.Attr{
+				slog.String("route", getRouteKey(c)),
+				slog.Int("status", c.Response().Status),
+				slog.Int64("durationMs", values.Latency.Milliseconds()),
+			}
+			if c.Response().Status >= http.StatusInternalServerError {
+				level = slog.LevelError
+				attributes = append(attributes, slog.Any("error", values.Error))
+			}
+			logger.LogAttrs(c.Request().Context(), level, "request", attributes...)
+			return nil
+		},
+	})
+}
+
+func recoverPanics() echo.MiddlewareFunc {
+	return middleware.RecoverWithConfig(middleware.RecoverConfig{
+		DisableErrorHandler: true,
+		DisableStackAll:     true,
+		LogErrorFunc: func(_ echo.Context, err error, stack []byte) error {
+			return fmt.Errorf("panic: %w\n%s", err, stack)
+		},
+	})
+}
+
+func setResponseHeaders(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		// React Native on Android keeps an HTTP disk cache that outlives sign-out.
+		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
+		c.Response().Header().Set(echo.HeaderXContentTypeOptions, "nosniff")
+		return next(c)
+	}
+}

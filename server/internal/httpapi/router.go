@@ -1,0 +1,52 @@
+// Package httpapi serves the HTTP API. It is the only package that knows HTTP.
+package httpapi
+
+//go:generate go tool -modfile=../../tools/go.mod oapi-codegen -config ../../api/oapi-codegen.yaml ../../api/openapi.yaml
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"github.com/labstack/echo/v4"
+	"github.com/labstack/echo/v4/middleware"
+
+	"floorsight/server/api"
+	"floorsight/server/internal/account"
+	"floorsight/server/internal/config"
+	"floorsight/server/internal/retailstore"
+)
+
+const corsMaxAgeSec = 3600
+
+// Handlers implements StrictServerInterface. Each handler converts the request, calls one
+// domain service and converts the result.
+type Handlers struct {
+	Accounts *account.Service
+	Stores   *retailstore.Service
+
+	// CheckReadiness returns an error unless PostgreSQL and Redis answer.
+	CheckReadiness func(context.Context) error
+}
+
+// NewRouter returns the API with its middleware.
+func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) (http.Handler, error) {
+	document, err := api.LoadDocument()
+	if err != nil {
+		return nil, err
+	}
+	policies := readRoutePolicies(document)
+
+	router := echo.New()
+	router.HTTPErrorHandler = writeError
+	router.IPExtractor = echo.ExtractIPDirect()
+	router.Use(logRequests(logger), recoverPanics(), setResponseHeaders)
+	if len(settings.CORSOrigins) > 0 {
+		router.Use(middleware.CORSWithConfig(middleware.CORSConfig{AllowOrigins: settings.CORSOrigins, MaxAge: corsMaxAgeSec}))
+	}
+	// The validator buffers the body, so authentication and the size limit come first.
+	router.Use(handlers.authenticate(policies), limitBody(policies), validatePathID, validateRequest(document, policies))
+
+	RegisterHandlers(router, NewStrictHandler(handlers, nil))
+	return router, nil
+}

@@ -1,0 +1,63 @@
+package httpapi
+
+import (
+	"errors"
+	"net/http"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/google/uuid"
+	"github.com/labstack/echo/v4"
+	echomiddleware "github.com/oapi-codegen/echo-middleware"
+
+	"floorsight/server/internal/apperror"
+)
+
+func limitBody(policies routePolicies) echo.MiddlewareFunc {
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c echo.Context) error {
+			request, maxBodyBytes := c.Request(), policies[getRouteKey(c)].maxBodyBytes
+			if request.ContentLength > maxBodyBytes {
+				return &http.MaxBytesError{Limit: maxBodyBytes}
+			}
+			request.Body = http.MaxBytesReader(c.Response().Writer, request.Body, maxBodyBytes)
+			return next(c)
+		}
+	}
+}
+
+// validatePathID answers a malformed id like an unknown one, because ids are opaque to clients.
+func validatePathID(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		if id := c.Param("id"); id != "" && uuid.Validate(id) != nil {
+			return apperror.NewNotFound("entity")
+		}
+		return next(c)
+	}
+}
+
+// validateRequest checks parameters and body against the OpenAPI document.
+func validateRequest(document *openapi3.T, policies routePolicies) echo.MiddlewareFunc {
+	return echomiddleware.OapiRequestValidatorWithOptions(document, &echomiddleware.Options{
+		Options:      openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
+		Skipper:      func(c echo.Context) bool { return policies[getRouteKey(c)].isValidatedByHandler },
+		ErrorHandler: func(_ echo.Context, err *echo.HTTPError) error { return convertValidationError(err) },
+	})
+}
+
+// convertValidationError turns a schema violation into an Invalid error that names the field.
+func convertValidationError(err error) error {
+	schemaError, ok := errors.AsType[*openapi3.SchemaError](err)
+	if !ok {
+		return err
+	}
+	field := strings.Join(schemaError.JSONPointer(), ".")
+	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
+		field = requestError.Parameter.Name
+	}
+	if field == "" {
+		return apperror.New(apperror.Malformed, "malformedRequest", "request body: %s", schemaError.Reason)
+	}
+	return apperror.NewForField(apperror.Invalid, field, "invalidValue", "%s: %s", field, schemaError.Reason)
+}

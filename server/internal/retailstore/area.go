@@ -1,0 +1,44 @@
+package retailstore
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"golang.org/x/text/cases"
+	"golang.org/x/text/unicode/norm"
+	"gorm.io/gorm"
+)
+
+// Rect is a rectangle in fractions of the floor plan's width and height.
+type Rect struct {
+	X float64 `json:"x"`
+	Y float64 `json:"y"`
+	W float64 `json:"w"`
+	H float64 `json:"h"`
+}
+
+// Area is a row of table areas.
+type Area struct {
+	ID      uuid.UUID
+	StoreID uuid.UUID
+	Name    string
+	NameKey string
+	Type    string
+	Rect    Rect `gorm:"serializer:json"`
+}
+
+// NormalizeName returns the key by which names are compared: trimmed, case-folded and in NFKC.
+func NormalizeName(name string) string {
+	return norm.NFKC.String(cases.Fold().String(strings.TrimSpace(norm.NFKC.String(name))))
+}
+
+// ListAreas returns the areas of a store that the caller found in its scope, ordered by name.
+func ListAreas(ctx context.Context, db *gorm.DB, store Store) ([]Area, error) {
+	var areas []Area
+	if err := db.WithContext(ctx).Order("name_key").Find(&areas, "store_id = ?", store.ID).Error; err != nil {
+		return nil, fmt.Errorf("list areas: %w", err)
+	}
+	return areas, nil
+}
