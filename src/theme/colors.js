@@ -1,0 +1,57 @@
+export const colors = {
+  surface: '#FFFFFF',
+  surfaceMuted: '#F8F9FA',
+  canvas: '#F4F4F4',
+  text: '#021526',
+  textMuted: '#566373',
+  navy: '#021526',
+  navyRaised: '#2A3F55',
+  scrim: 'rgba(2, 21, 38, 0.5)',
+  transparent: 'transparent',
+  neutralTint: '#EDEFF2',
+  brand: '#F2522E',
+  brandPartial: '#FCD3C8',
+  primary: '#C93814',
+  primaryTint: '#FFF0EB',
+  positive: '#0B7350',
+  positiveTint: '#E4F5ED',
+  negative: '#A3195B',
+  negativeTint: '#FBE9F2',
+  warning: '#7A4E00',
+  warningTint: '#FFF3D6',
+  info: '#1D5FB8',
+  infoTint: '#E8F0FC',
+  onNavy: '#FFFFFF',
+  onNavyMuted: '#A9B6C4',
+  onNavyPositive: '#5FE0AE',
+  onNavyNegative: '#FF9CC8',
+  comparison: '#64748B',
+  comparisonFill: '#DDE2E9',
+  eventBand: '#F5F6F8',
+  borderStrong: '#8793A1',
+  border: '#E3E5E8',
+  buttonBorder: '#D3D8DE',
+  gridLine: '#ECEEF1',
+  segmentTrack: '#E7E9ED',
+  skeleton: '#E9ECEF',
+};
+
+/** Six equal steps, low to high. Text is `text` on steps 0-4 and `onNavy` on step 5. */
+export const heatScale = [
+  '#FFF1CF',
+  '#FEDC9C',
+  '#FDB86E',
+  '#FA8A4B',
+  '#F2522E',
+  '#B3140C',
+];
+
+/** Pairs of `colors` keys with a contrast ratio of 4.5 or more. */
+export const tones = {
+  neutral: { foreground: 'textMuted', background: 'neutralTint' },
+  primary: { foreground: 'primary', background: 'primaryTint' },
+  positive: { foreground: 'positive', background: 'positiveTint' },
+  negative: { foreground: 'negative', background: 'negativeTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  info: { foreground: 'info', background: 'infoTint' },
+};
