@@ -199,7 +199,145 @@ paths:
 
   # Events
 
+  /events:
+    get:
+      operationId: listEvents
+      summary: List the events of the member's stores, latest start first
+      responses:
+        '200':
+          description: The events.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createEvent
+      summary: Create an event for stores that the member may see
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EventInput' }
+      responses:
+        '201':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getEvent
+      summary: Get an event
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateEvent
+      summary: Update an event (a member who may see all its stores)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EventInput' }
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Event' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteEvent
+      summary: Delete an event (a member who may see all its stores)
+      responses:
+        '204': { description: The event is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Recommendations
+
+  /rules:
+    get:
+      operationId: listRules
+      summary: List the recommendation rules (admin)
+      responses:
+        '200':
+          description: The rules.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Rule' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createRule
+      summary: Create the rule of a kind that has none (admin)
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RuleInput' }
+      responses:
+        '201':
+          description: The rule.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Rule' }
+        default: { $ref: '#/components/responses/Error' }
+  /rules/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getRule
+      summary: Get a rule (admin)
+      responses:
+        '200':
+          description: The rule.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Rule' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateRule
+      summary: Update a rule (admin)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RuleInput' }
+      responses:
+        '200':
+          description: The rule.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Rule' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteRule
+      summary: Delete a rule, which stops its recommendations (admin)
+      responses:
+        '204': { description: The rule is deleted. }
+        default: { $ref: '#/components/responses/Error' }
 
 components:
   securitySchemes:
@@ -378,4 +516,81 @@ components:
 
     # Events
 
+    EventType:
+      type: string
+      enum: [promotion, weather, local, holiday, other]
+    EventStatus:
+      type: string
+      enum: [upcoming, running, ended]
+    EventInput:
+      type: object
+      required: [name, type, start, end, storeIds]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        type: { $ref: '#/components/schemas/EventType' }
+        start:
+          type: string
+          format: date-time
+          description: In the years 2000 to 2100.
+        end:
+          type: string
+          format: date-time
+          description: Exclusive; after `start`, by at most 366 days.
+        timeZone:
+          type: string
+          maxLength: 64
+          description: |
+            The IANA zone in which the times are shown; it affects no figure. The default
+            is the zone of the first store by name.
+        storeIds:
+          type: array
+          minItems: 1
+          items: { $ref: '#/components/schemas/Id' }
+    Event:
+      type: object
+      required:
+        [id, orgId, name, type, start, end, timeZone, storeIds, status, canEdit]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        type: { $ref: '#/components/schemas/EventType' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        timeZone: { type: string }
+        storeIds:
+          type: array
+          description: The event's stores that the member may see.
+          items: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/EventStatus' }
+        canEdit:
+          type: boolean
+          description: Whether the member may update and delete the event.
+
     # Recommendations
+
+    RuleKind:
+      type: string
+      enum: [highTrafficLowConversion, dwellDrop, eventLift]
+    RuleInput:
+      type: object
+      required: [kind, threshold, enabled]
+      properties:
+        kind: { $ref: '#/components/schemas/RuleKind' }
+        threshold:
+          type: number
+          format: double
+          minimum: 0
+          description: |
+            Points for `highTrafficLowConversion`, otherwise percent. At most 1,000 for
+            `eventLift`, otherwise 100.
+        enabled: { type: boolean }
+    Rule:
+      type: object
+      required: [id, orgId, kind, threshold, enabled]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        orgId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/RuleKind' }
+        threshold: { type: number, format: double }
+        enabled: { type: boolean }

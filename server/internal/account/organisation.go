@@ -14,6 +14,7 @@ import (
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/apperror"
 	"floorsight/server/internal/database"
+	"floorsight/server/internal/recommendation"
 )
 
 var hostnamePattern = regexp.MustCompile(`^[a-z0-9-]{3,40}$`)
@@ -65,6 +66,9 @@ func (s *Service) CreateOrganisation(ctx context.Context, orgID uuid.UUID, name 
 
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Create(&organisation).Error; err != nil {
+			return err
+		}
+		if err := recommendation.CreateDefaultRules(tx, orgID); err != nil {
 			return err
 		}
 		return tx.Create(&admin).Error

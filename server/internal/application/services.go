@@ -5,7 +5,9 @@ import (
 	"errors"
 
 	"floorsight/server/internal/account"
+	"floorsight/server/internal/event"
 	"floorsight/server/internal/httpapi"
+	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
 
@@ -28,6 +30,9 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 	}
 
 	handlers.Stores = &retailstore.Service{DB: deps.db, Now: deps.Now}
+
+	handlers.Events = &event.Service{DB: deps.db, Now: deps.Now}
+	handlers.Recommendations = &recommendation.Service{DB: deps.db, Now: deps.Now}
 
 	return handlers, loops
 }

@@ -14,6 +14,8 @@ import (
 	"floorsight/server/api"
 	"floorsight/server/internal/account"
 	"floorsight/server/internal/config"
+	"floorsight/server/internal/event"
+	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
 
@@ -24,6 +26,9 @@ const corsMaxAgeSec = 3600
 type Handlers struct {
 	Accounts *account.Service
 	Stores   *retailstore.Service
+
+	Events          *event.Service
+	Recommendations *recommendation.Service
 
 	// CheckReadiness returns an error unless PostgreSQL and Redis answer.
 	CheckReadiness func(context.Context) error
