@@ -1,0 +1,24 @@
+const { createHttpClient } = require('../createHttpClient');
+const { DEMO_ORGANISATION, TEST_LOGINS } = require('../testLogins');
+
+/** Creates the demo organisation if it is missing, and returns its admin's HTTP client. */
+async function seedOrganisation(apiUrl) {
+  const publicApi = createHttpClient(apiUrl);
+  try {
+    await publicApi.post('/auth/lookup', {
+      hostname: DEMO_ORGANISATION.hostname,
+    });
+  } catch (error) {
+    if (error.status !== 404) {
+      throw error;
+    }
+    await publicApi.post('/orgs', {
+      ...DEMO_ORGANISATION,
+      ...TEST_LOGINS.admin,
+    });
+  }
+  const { token } = await publicApi.post('/auth/login', TEST_LOGINS.admin);
+  return createHttpClient(apiUrl, token);
+}
+
+module.exports = { seedOrganisation };

@@ -1,0 +1,101 @@
+// Entry point of `npm run dev`.
+const {
+  buildApiServer,
+  checkGo,
+  startApiServer,
+} = require('./runner/apiServer');
+const { createCleanupStack } = require('./runner/createCleanupStack');
+const { startMailSink } = require('./runner/mailSink');
+const { checkPort, parseHttpAddress } = require('./runner/network');
+const { printMail, printSummary } = require('./runner/output');
+const { checkPostgres, createDatabaseIfMissing } = require('./runner/postgres');
+const { startPreviewServer } = require('./runner/previewServer');
+const { checkRedis } = require('./runner/redis');
+const { runChecks } = require('./runner/runChecks');
+const { readSettings } = require('./runner/settings');
+const { loadDemo } = require('./seed');
+
+const cleanups = createCleanupStack();
+const shutdown = new AbortController();
+
+/** Operations that the shutdown interrupts also fail; those errors are not printed. */
+function printError(error) {
+  if (!shutdown.signal.aborted) {
+    console.error(error.message);
+  }
+}
+
+async function shutDown(exitCode) {
+  if (!shutdown.signal.aborted) {
+    shutdown.abort();
+    await cleanups.runAll();
+    process.exit(exitCode);
+  }
+}
+
+async function startDevelopment() {
+  const settings = readSettings(process.env);
+  const { port: apiPort, url: apiUrl } = parseHttpAddress(
+    settings.HTTP_ADDRESS,
+  );
+  const previewPort = Number(settings.PREVIEW_PORT);
+  const smtpPort = Number(settings.SMTP_PORT);
+  await runChecks([
+    checkGo(),
+    checkPostgres(settings.DATABASE_URL, 'DATABASE_URL'),
+    checkRedis(settings.REDIS_URL, 'REDIS_URL'),
+    checkPort(apiPort, 'HTTP_ADDRESS'),
+    checkPort(previewPort, 'PREVIEW_PORT'),
+    checkPort(smtpPort, 'SMTP_PORT'),
+  ]);
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+
+  console.log('Building the server and the preview...');
+  const mailSink = await startMailSink({ port: smtpPort, onMail: printMail });
+  cleanups.add(mailSink.stop);
+  const preview = await startPreviewServer({
+    port: previewPort,
+    apiUrl,
+    watch: true,
+  });
+  cleanups.add(preview.stop);
+  // A bundle error is not fatal: Metro builds again after an edit and a reload.
+  const bundleBuild = preview.buildBundle().catch(printError);
+
+  await buildApiServer(shutdown.signal);
+  const apiServer = startApiServer({
+    ...settings,
+    ...mailSink.serverSettings,
+    ...preview.serverSettings,
+  });
+  cleanups.add(apiServer.stop);
+  await apiServer.waitUntilReady();
+
+  loadDemo({
+    apiUrl,
+    mailSink,
+    historyDayCount: Number(settings.DEMO_HISTORY_DAYS),
+    signal: shutdown.signal,
+  }).catch(printError);
+  bundleBuild.then(() => printSummary({ previewUrl: preview.url, apiUrl }));
+
+  const [exitCode, signalName] = await apiServer.waitForExit();
+  if (exitCode !== 0) {
+    throw new Error(`The server exited with status ${exitCode ?? signalName}.`);
+  }
+}
+
+for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signalName, () => shutDown(0));
+}
+process.on('uncaughtException', error => {
+  console.error(error);
+  shutDown(1);
+});
+startDevelopment().then(
+  () => shutDown(0),
+  error => {
+    printError(error);
+    return shutDown(1);
+  },
+);

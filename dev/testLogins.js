@@ -1,0 +1,16 @@
+const DEMO_ORGANISATION = { hostname: 'acme-retail', name: 'Acme Retail' };
+
+function createLogin(email) {
+  return {
+    hostname: DEMO_ORGANISATION.hostname,
+    email,
+    password: 'floorsight-demo',
+  };
+}
+
+/** The demo organisation's credentials, by role. */
+const TEST_LOGINS = {
+  admin: createLogin('admin@acme.example'),
+};
+
+module.exports = { DEMO_ORGANISATION, TEST_LOGINS };
