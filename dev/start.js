@@ -1,4 +1,5 @@
 // Entry point of `npm run dev`.
+const dotenv = require('dotenv');
 const {
   buildApiServer,
   checkGo,
@@ -14,6 +15,8 @@ const { checkRedis } = require('./runner/redis');
 const { runChecks } = require('./runner/runChecks');
 const { readSettings } = require('./runner/settings');
 const { loadDemo } = require('./seed');
+
+const PARENT_POLL_INTERVAL_MS = 250;
 
 const cleanups = createCleanupStack();
 const shutdown = new AbortController();
@@ -33,7 +36,25 @@ async function shutDown(exitCode) {
   }
 }
 
+function registerShutdownHandlers() {
+  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signalName, () => shutDown(0));
+  }
+  process.on('uncaughtException', error => {
+    console.error(error);
+    shutDown(1);
+  });
+  // npm forwards SIGTERM to its shell, and dash exits without forwarding it to this process.
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) {
+      shutDown(0);
+    }
+  }, PARENT_POLL_INTERVAL_MS);
+}
+
 async function startDevelopment() {
+  dotenv.config({ quiet: true });
   const settings = readSettings(process.env);
   const { port: apiPort, url: apiUrl } = parseHttpAddress(
     settings.HTTP_ADDRESS,
@@ -85,13 +106,7 @@ async function startDevelopment() {
   }
 }
 
-for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signalName, () => shutDown(0));
-}
-process.on('uncaughtException', error => {
-  console.error(error);
-  shutDown(1);
-});
+registerShutdownHandlers();
 startDevelopment().then(
   () => shutDown(0),
   error => {
