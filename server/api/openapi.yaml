@@ -197,6 +197,166 @@ paths:
 
   # Files and clips
 
+  /files:
+    post:
+      operationId: uploadFile
+      summary: Upload a floor plan or a clip (admin)
+      description: |
+        The body is either multipart, with `kind` and `storeId` before `file`, or the file's
+        bytes, with `kind` and `storeId` in the query. The server detects the type from the
+        bytes. It deletes a file that is not attached to its store or a clip within an hour.
+
+        Refusals: 413 `fileTooLarge` or `bodyTooLarge`; 422 `unsupportedImage`,
+        `unsupportedVideo` or `clipTooLong`; 503 `storageFull`.
+      tags: [streaming]
+      # The largest file, with a margin for multipart framing.
+      x-max-body-bytes: 500100000
+      x-validated-by-handler: true
+      parameters:
+        - name: kind
+          in: query
+          schema: { $ref: '#/components/schemas/FileKind' }
+        - name: storeId
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [kind, storeId, file]
+              properties:
+                kind: { $ref: '#/components/schemas/FileKind' }
+                storeId: { $ref: '#/components/schemas/Id' }
+                file: { type: string, format: binary }
+          application/octet-stream:
+            schema: { type: string, format: binary }
+      responses:
+        '201':
+          description: The file is stored.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [fileId]
+                properties:
+                  fileId: { $ref: '#/components/schemas/Id' }
+        default: { $ref: '#/components/responses/Error' }
+  /files/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getFile
+      summary: Download a file or a `Range` of it
+      description: A clip requires the video permission.
+      tags: [streaming]
+      responses:
+        '200': { $ref: '#/components/responses/FileContent' }
+        '206': { $ref: '#/components/responses/FileContent' }
+        default: { $ref: '#/components/responses/Error' }
+  /files/{id}/{fileName}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+      - { name: fileName, in: path, required: true, schema: { type: string } }
+    get:
+      operationId: getNamedFile
+      summary: Download a file under any name
+      description: The same as `getFile`, for players that need an extension in the URL.
+      tags: [streaming]
+      responses:
+        '200': { $ref: '#/components/responses/FileContent' }
+        '206': { $ref: '#/components/responses/FileContent' }
+        default: { $ref: '#/components/responses/Error' }
+  /stores/{id}/clips:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: listClips
+      summary: List a store's clips, newest first (video permission)
+      parameters:
+        - name: date
+          in: query
+          description: Only clips that start on this date.
+          schema: { $ref: '#/components/schemas/Date' }
+      responses:
+        '200':
+          description: The clips.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/MediaClip' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createClip
+      summary: Create a clip from an uploaded file (admin)
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClipInput' }
+      responses:
+        '201':
+          description: The clip.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MediaClip' }
+        default: { $ref: '#/components/responses/Error' }
+  /stores/{id}/clip-index:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getClipIndex
+      summary: List the cameras and dates that have clips (video permission)
+      responses:
+        '200':
+          description: Both lists, ascending.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClipIndex' }
+        default: { $ref: '#/components/responses/Error' }
+  /clips/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getClip
+      summary: Get a clip (video permission)
+      responses:
+        '200':
+          description: The clip.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MediaClip' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateClip
+      summary: Update a clip's camera and recording time (admin)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClipDetails' }
+      responses:
+        '200':
+          description: The clip.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MediaClip' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteClip
+      summary: Delete a clip and its file (admin)
+      responses:
+        '204': { description: The clip is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Events
 
   /events:
@@ -361,6 +521,11 @@ components:
       schema: { type: string, minLength: 16, maxLength: 128 }
 
   responses:
+    FileContent:
+      description: The file's bytes, or the requested range of them.
+      content:
+        '*/*':
+          schema: { type: string, format: binary }
     Error:
       description: The request failed.
       content:
@@ -486,6 +651,13 @@ components:
           description: One entry per open weekday.
           maxItems: 7
           items: { $ref: '#/components/schemas/OpeningHours' }
+        floorPlanFileId:
+          type: string
+          nullable: true
+          description: |
+            A `floorPlan` upload of this store, which replaces and deletes the current plan.
+            Omitted or null, the current plan stays.
+          x-go-type: uuid.UUID
     Store:
       type: object
       required: [id, orgId, name, timeZone, currency, openingHours, createdAt]
@@ -498,6 +670,11 @@ components:
         openingHours:
           type: array
           items: { $ref: '#/components/schemas/OpeningHours' }
+        floorPlanFileId: { $ref: '#/components/schemas/Id' }
+        floorPlanWidth:
+          type: integer
+          description: In pixels, after EXIF orientation. Absent without a plan.
+        floorPlanHeight: { type: integer }
         createdAt: { type: string, format: date-time }
 
     # Store groups
@@ -513,6 +690,51 @@ components:
     # Transactions
 
     # Files and clips
+
+    FileKind:
+      type: string
+      enum: [floorPlan, clip]
+      description: |
+        A floor plan is a PNG, JPEG or WebP image of up to 20 MB. A clip is an MP4 or MOV
+        video of up to 500 MB and 10 minutes.
+      # Tests hold the server's and the app's limits against these.
+      x-max-file-bytes: { floorPlan: 20000000, clip: 500000000 }
+    ClipDetails:
+      type: object
+      required: [camera, recordedAt]
+      properties:
+        camera: { $ref: '#/components/schemas/Name' }
+        recordedAt:
+          type: string
+          format: date-time
+          description: The instant of the first frame.
+    ClipInput:
+      allOf:
+        - $ref: '#/components/schemas/ClipDetails'
+        - type: object
+          required: [fileId]
+          properties:
+            fileId: { $ref: '#/components/schemas/Id' }
+    MediaClip:
+      allOf:
+        - $ref: '#/components/schemas/ClipInput'
+        - type: object
+          required: [id, storeId, durationSec, sizeBytes]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            storeId: { $ref: '#/components/schemas/Id' }
+            durationSec: { type: integer }
+            sizeBytes: { type: integer, format: int64 }
+    ClipIndex:
+      type: object
+      required: [cameras, dates]
+      properties:
+        cameras:
+          type: array
+          items: { type: string }
+        dates:
+          type: array
+          items: { $ref: '#/components/schemas/Date' }
 
     # Events
 

@@ -7,6 +7,7 @@ import (
 	"floorsight/server/internal/account"
 	"floorsight/server/internal/event"
 	"floorsight/server/internal/httpapi"
+	"floorsight/server/internal/media"
 	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
@@ -29,7 +30,10 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 		PasswordCost: deps.PasswordCost,
 	}
 
-	handlers.Stores = &retailstore.Service{DB: deps.db, Now: deps.Now}
+	handlers.Media = &media.Service{DB: deps.db, Now: deps.Now, Logger: deps.Logger, Directory: deps.Settings.MediaDirectory}
+	loops = append(loops, handlers.Media.RunPurgeLoop)
+
+	handlers.Stores = &retailstore.Service{DB: deps.db, Now: deps.Now, FloorPlans: handlers.Media}
 
 	handlers.Events = &event.Service{DB: deps.db, Now: deps.Now}
 	handlers.Recommendations = &recommendation.Service{DB: deps.db, Now: deps.Now}

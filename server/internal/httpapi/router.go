@@ -15,6 +15,7 @@ import (
 	"floorsight/server/internal/account"
 	"floorsight/server/internal/config"
 	"floorsight/server/internal/event"
+	"floorsight/server/internal/media"
 	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
@@ -26,6 +27,7 @@ const corsMaxAgeSec = 3600
 type Handlers struct {
 	Accounts *account.Service
 	Stores   *retailstore.Service
+	Media    *media.Service
 
 	Events          *event.Service
 	Recommendations *recommendation.Service
@@ -53,5 +55,6 @@ func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) 
 	router.Use(handlers.authenticate(policies), limitBody(policies), validatePathID, validateRequest(document, policies))
 
 	RegisterHandlers(router, NewStrictHandler(handlers, nil))
+	handlers.registerFileRoutes(router)
 	return router, nil
 }

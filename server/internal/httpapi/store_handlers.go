@@ -37,11 +37,16 @@ func (h *Handlers) UpdateStore(ctx context.Context, request UpdateStoreRequestOb
 	if err != nil {
 		return nil, err
 	}
+	h.Media.PurgeFiles(ctx)
 	return UpdateStore200JSONResponse(encodeStore(store)), nil
 }
 
 func (h *Handlers) DeleteStore(ctx context.Context, request DeleteStoreRequestObject) (DeleteStoreResponseObject, error) {
-	return DeleteStore204Response{}, h.Stores.DeleteStore(ctx, getScope(ctx), request.ID)
+	if err := h.Stores.DeleteStore(ctx, getScope(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	h.Media.PurgeFiles(ctx)
+	return DeleteStore204Response{}, nil
 }
 
 func decodeStoreInput(input StoreInput) retailstore.StoreInput {
@@ -52,6 +57,7 @@ func decodeStoreInput(input StoreInput) retailstore.StoreInput {
 		OpeningHours: convertSlice(input.OpeningHours, func(hours OpeningHours) retailstore.OpeningHours {
 			return retailstore.OpeningHours{Weekday: time.Weekday(hours.Weekday), Open: hours.Open, Close: hours.Close}
 		}),
+		FloorPlanFileID: input.FloorPlanFileID,
 	}
 }
 
@@ -66,5 +72,8 @@ func encodeStore(store retailstore.Store) Store {
 		OpeningHours: convertSlice(store.OpeningHours, func(hours retailstore.OpeningHours) OpeningHours {
 			return OpeningHours{Weekday: int(hours.Weekday), Open: hours.Open, Close: hours.Close}
 		}),
+		FloorPlanFileID: store.FloorPlanFileID,
+		FloorPlanWidth:  store.FloorPlanWidth,
+		FloorPlanHeight: store.FloorPlanHeight,
 	}
 }

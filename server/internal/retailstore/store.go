@@ -33,6 +33,11 @@ type Store struct {
 	Currency     string
 	OpeningHours []OpeningHours `gorm:"serializer:json"`
 	CreatedAt    time.Time
+
+	// The floor plan fields are nil for a store without a plan.
+	FloorPlanFileID *uuid.UUID
+	FloorPlanWidth  *int
+	FloorPlanHeight *int
 }
 
 // FindStore returns a store, or a NotFound error when it is unknown or outside scope.

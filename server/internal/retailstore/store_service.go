@@ -24,6 +24,8 @@ type StoreInput struct {
 	TimeZone     string
 	Currency     string
 	OpeningHours []OpeningHours
+	// FloorPlanFileID is nil to keep the current plan.
+	FloorPlanFileID *uuid.UUID
 }
 
 // ListStores returns every store in scope, ordered by name.
@@ -40,6 +42,10 @@ func (s *Service) GetStore(ctx context.Context, scope access.Scope, storeID uuid
 func (s *Service) CreateStore(ctx context.Context, scope access.Scope, storeID uuid.UUID, input StoreInput) (Store, error) {
 	if err := scope.RequireAdmin(); err != nil {
 		return Store{}, err
+	}
+	if input.FloorPlanFileID != nil {
+		return Store{}, apperror.NewForField(apperror.Invalid, "floorPlanFileId", "unknownFile",
+			"floorPlanFileId must be an upload of the store, which a new store cannot have")
 	}
 	store, err := applyStoreInput(Store{ID: storeID, OrgID: scope.OrgID, CreatedAt: s.Now()}, input)
 	if err != nil {
@@ -68,6 +74,11 @@ func (s *Service) UpdateStore(ctx context.Context, scope access.Scope, storeID u
 		}
 		if updated, err = applyStoreInput(previous, input); err != nil {
 			return err
+		}
+		if input.FloorPlanFileID != nil {
+			if updated, err = s.FloorPlans.AttachFloorPlan(tx, updated, *input.FloorPlanFileID); err != nil {
+				return err
+			}
 		}
 		return tx.Select("*").Updates(&updated).Error
 	})
