@@ -62,6 +62,11 @@ func (d *Date) UnmarshalText(text []byte) (err error) {
 	return err
 }
 
+// Bind parses a query parameter. Without it, oapi-codegen would parse a Date as an integer.
+func (d *Date) Bind(text string) error {
+	return d.UnmarshalText([]byte(text))
+}
+
 // Value implements driver.Valuer.
 func (d Date) Value() (driver.Value, error) {
 	return d.Time(), nil
