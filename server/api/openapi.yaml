@@ -193,6 +193,184 @@ paths:
 
   # Imports, ingest and data health
 
+  /imports:
+    get:
+      operationId: listImports
+      summary: List the import jobs of all stores, newest first (admin)
+      parameters:
+        - name: cursor
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 200, default: 50 }
+      responses:
+        '200':
+          description: A page of jobs.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/ImportJob' }
+                  nextCursor: { $ref: '#/components/schemas/Id' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createImport
+      summary: Import the rows of a file (admin)
+      description: |
+        Stores the job, queues it and waits up to 10 seconds. A job with more than 50%
+        rejected rows fails and writes nothing.
+      x-max-body-bytes: 33554432
+      x-validated-by-handler: true
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportInput' }
+      responses:
+        '200':
+          description: The finished job.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportJob' }
+        '202':
+          description: The job, which is still running.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportJob' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getImport
+      summary: Get an import job with its row errors (admin)
+      responses:
+        '200':
+          description: The job.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportJob' }
+        default: { $ref: '#/components/responses/Error' }
+  /stores/{id}/records:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+      - name: from
+        in: query
+        required: true
+        schema: { $ref: '#/components/schemas/Date' }
+      - name: to
+        in: query
+        required: true
+        schema: { $ref: '#/components/schemas/Date' }
+    get:
+      operationId: getRecordSummary
+      summary: Count a store's traffic records and receipts in a date range (admin)
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [traffic, pos]
+                properties:
+                  traffic: { $ref: '#/components/schemas/RecordSummary' }
+                  pos: { $ref: '#/components/schemas/RecordSummary' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteRecords
+      summary: Delete a store's traffic records or receipts in a date range (admin)
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/RecordKind' }
+      responses:
+        '204': { description: The records are deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /api-keys:
+    get:
+      operationId: listApiKeys
+      summary: List the API keys, newest first (admin)
+      responses:
+        '200':
+          description: The keys, without their secrets.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/ApiKey' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createApiKey
+      summary: Create an API key (admin)
+      description: A retry with the same `Idempotency-Key` replaces the secret.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ApiKeyInput' }
+      responses:
+        '201':
+          description: The key. No other response holds its secret.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApiKey' }
+        default: { $ref: '#/components/responses/Error' }
+  /api-keys/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    delete:
+      operationId: revokeApiKey
+      summary: Revoke an API key (admin)
+      responses:
+        '204': { description: The key is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /ingest:
+    post:
+      operationId: ingestRows
+      summary: Write rows from a sensor or a POS system
+      description: Writes every valid row, whatever share of the rows is rejected.
+      x-max-body-bytes: 33554432
+      x-validated-by-handler: true
+      security:
+        - apiKey: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/IngestInput' }
+      responses:
+        '200':
+          description: The valid rows are written.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IngestResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /live:
+    get:
+      operationId: connectLiveUpdates
+      summary: Open a WebSocket that announces changed stores
+      description: The first message carries the member's token; see docs/api.md.
+      tags: [streaming]
+      security: []
+      responses:
+        '101': { description: The connection is upgraded. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Transactions
 
   # Files and clips
@@ -505,6 +683,9 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    apiKey:
+      type: http
+      scheme: bearer
 
   parameters:
     PathId:
@@ -686,6 +867,168 @@ components:
     # Ranking, peak hours and forecast
 
     # Imports, ingest and data health
+
+    RecordKind:
+      type: string
+      enum: [traffic, pos]
+    Cell:
+      description: A string or a number. `null` and `""` mean that the value is absent.
+      nullable: true
+    Rows:
+      type: array
+      description: |
+        Traffic rows need `periodStart` and `visitorsIn`. POS rows need `receiptNo`, `time`,
+        and `total` or `amount`. An invalid cell rejects its row, not the request.
+      minItems: 1
+      maxItems: 50000
+      x-go-type: json.RawMessage
+      items:
+        type: object
+        properties:
+          row:
+            type: integer
+            description: The number that errors name; by default the 1-based index.
+          parseError:
+            type: string
+            description: Rejects the row, and the rest of its receipt, with this code.
+          parseErrorField: { type: string }
+          area: { $ref: '#/components/schemas/Cell' }
+          periodStart: { $ref: '#/components/schemas/Cell' }
+          visitorsIn: { $ref: '#/components/schemas/Cell' }
+          avgDwellSec: { $ref: '#/components/schemas/Cell' }
+          sensor: { $ref: '#/components/schemas/Cell' }
+          receiptNo: { $ref: '#/components/schemas/Cell' }
+          time: { $ref: '#/components/schemas/Cell' }
+          total: { $ref: '#/components/schemas/Cell' }
+          itemCount: { $ref: '#/components/schemas/Cell' }
+          register: { $ref: '#/components/schemas/Cell' }
+          sku: { $ref: '#/components/schemas/Cell' }
+          name: { $ref: '#/components/schemas/Cell' }
+          qty: { $ref: '#/components/schemas/Cell' }
+          amount: { $ref: '#/components/schemas/Cell' }
+    RowError:
+      type: object
+      required: [row, index, reason, code, params]
+      properties:
+        row: { type: integer }
+        index: { type: integer, description: The 0-based index in `rows`. }
+        reason: { type: string, description: Technical English. }
+        code: { type: string, description: One of the codes in docs/api.md. }
+        params: { $ref: '#/components/schemas/RowErrorParams' }
+    RowErrorParams:
+      type: object
+      properties:
+        field: { type: string }
+        value: { type: string }
+        otherRow:
+          type: integer
+          description: The row that this one conflicts with.
+    IngestInput:
+      type: object
+      required: [storeId, kind, rows]
+      properties:
+        storeId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/RecordKind' }
+        rows: { $ref: '#/components/schemas/Rows' }
+    IngestResult:
+      type: object
+      required: [accepted, rejected, errors]
+      properties:
+        accepted: { type: integer }
+        rejected: { type: integer }
+        errors:
+          type: array
+          items: { $ref: '#/components/schemas/RowError' }
+    ImportInput:
+      allOf:
+        - $ref: '#/components/schemas/IngestInput'
+        - type: object
+          required: [fileName]
+          properties:
+            fileName: { type: string, maxLength: 255 }
+            replaceExisting:
+              type: boolean
+              description: |
+                First deletes the stored traffic of each area and date that the accepted
+                rows cover. It has no effect on receipts.
+    ImportStatus:
+      type: string
+      enum: [parsing, validating, writing, done, failed]
+    ImportJob:
+      type: object
+      required:
+        - id
+        - storeId
+        - kind
+        - fileName
+        - status
+        - rowCount
+        - accepted
+        - rejected
+        - refundCount
+        - hasOnlyAreaTraffic
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        storeId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/RecordKind' }
+        fileName: { type: string }
+        status: { $ref: '#/components/schemas/ImportStatus' }
+        failureCode:
+          type: string
+          description: '`tooManyRejected` or `internalError`, in a failed job.'
+        rowCount: { type: integer }
+        accepted: { type: integer }
+        rejected: { type: integer }
+        refundCount:
+          type: integer
+          description: The rows that were rejected as refunds.
+        firstDate: { $ref: '#/components/schemas/Date' }
+        lastDate: { $ref: '#/components/schemas/Date' }
+        hasOnlyAreaTraffic:
+          type: boolean
+          description: Every accepted row names an area, so none adds to store traffic.
+        createdAt: { type: string, format: date-time }
+        errors:
+          type: array
+          description: One entry per rejected row. The list of jobs omits it.
+          x-omitempty: false
+          x-omitzero: true
+          items: { $ref: '#/components/schemas/RowError' }
+    RecordSummary:
+      type: object
+      required: [count, dates]
+      properties:
+        count: { type: integer }
+        dates:
+          type: array
+          description: The dates that have a record, in ascending order.
+          items: { $ref: '#/components/schemas/Date' }
+    ApiKeyInput:
+      type: object
+      required: [name, storeIds]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        storeIds:
+          type: array
+          minItems: 1
+          items: { $ref: '#/components/schemas/Id' }
+    ApiKey:
+      type: object
+      required: [id, name, storeIds, keySuffix, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        storeIds:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+        key: { type: string, description: 'The secret, only on creation.' }
+        keySuffix: { type: string, description: The end of the secret. }
+        createdAt: { type: string, format: date-time }
+        lastUsedAt:
+          type: string
+          format: date-time
+          description: Accurate to a minute; absent until the first use.
 
     # Transactions
 

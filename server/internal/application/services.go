@@ -5,9 +5,12 @@ import (
 	"errors"
 
 	"floorsight/server/internal/account"
+	"floorsight/server/internal/apikey"
 	"floorsight/server/internal/event"
 	"floorsight/server/internal/httpapi"
+	"floorsight/server/internal/ingest"
 	"floorsight/server/internal/media"
+	"floorsight/server/internal/realtime"
 	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
@@ -33,7 +36,19 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 	handlers.Media = &media.Service{DB: deps.db, Now: deps.Now, Logger: deps.Logger, Directory: deps.Settings.MediaDirectory}
 	loops = append(loops, handlers.Media.RunPurgeLoop)
 
-	handlers.Stores = &retailstore.Service{DB: deps.db, Now: deps.Now, FloorPlans: handlers.Media}
+	handlers.Stores = &retailstore.Service{DB: deps.db, Now: deps.Now, FloorPlans: handlers.Media, ConvertTimeZone: ingest.ConvertTimeZone}
+
+	handlers.APIKeys = &apikey.Service{DB: deps.db, Now: deps.Now}
+	handlers.Realtime = realtime.NewHub(deps.redis, deps.Settings.RedisNamespace, deps.Logger)
+	handlers.Ingest = &ingest.Service{
+		DB:            deps.db,
+		Now:           deps.Now,
+		Tasks:         deps.tasks,
+		Logger:        deps.Logger,
+		PublishChange: handlers.Realtime.PublishChange,
+	}
+	deps.tasks.RegisterHandler(ingest.ImportTaskType, handlers.Ingest.RunImportTask)
+	loops = append(loops, handlers.Realtime.Run, handlers.Ingest.RunRequeueLoop)
 
 	handlers.Events = &event.Service{DB: deps.db, Now: deps.Now}
 	handlers.Recommendations = &recommendation.Service{DB: deps.db, Now: deps.Now}

@@ -21,12 +21,17 @@ type Range struct {
 
 // NewRange validates a range from a request: it is not reversed and spans at most 10 years.
 func NewRange(from, to Date) (Range, error) {
-	if to < from {
-		return Range{}, apperror.NewForField(apperror.Invalid, "to", "rangeReversed", "to (%s) is before from (%s)", to, from)
-	}
 	if to >= DateOf(from.Time().AddDate(maxRangeYearCount, 0, 0)) {
 		return Range{}, apperror.NewForField(apperror.Invalid, "to", "rangeTooLong",
 			"range from %s to %s exceeds %d years", from, to, maxRangeYearCount)
+	}
+	return NewUnlimitedRange(from, to)
+}
+
+// NewUnlimitedRange is NewRange without the limit on the span.
+func NewUnlimitedRange(from, to Date) (Range, error) {
+	if to < from {
+		return Range{}, apperror.NewForField(apperror.Invalid, "to", "rangeReversed", "to (%s) is before from (%s)", to, from)
 	}
 	return Range{From: from, To: to}, nil
 }

@@ -11,7 +11,10 @@ import (
 	"floorsight/server/internal/account"
 )
 
-type principalContextKey struct{}
+type (
+	principalContextKey   struct{}
+	apiKeyScopeContextKey struct{}
+)
 
 // authenticate verifies the bearer token against the operation's security scheme.
 func (h *Handlers) authenticate(policies routePolicies) echo.MiddlewareFunc {
@@ -38,6 +41,9 @@ func (h *Handlers) attachPrincipal(ctx context.Context, securityScheme, token st
 	case "memberToken":
 		principal, err := h.Accounts.Authenticate(ctx, token)
 		return context.WithValue(ctx, principalContextKey{}, principal), err
+	case "apiKey":
+		scope, err := h.APIKeys.Authenticate(ctx, token)
+		return context.WithValue(ctx, apiKeyScopeContextKey{}, scope), err
 	default:
 		return nil, fmt.Errorf("security scheme %q has no authenticator", securityScheme)
 	}
@@ -59,4 +65,10 @@ func getPrincipal(ctx context.Context) account.Principal {
 
 func getScope(ctx context.Context) access.Scope {
 	return getPrincipal(ctx).Member.GetScope()
+}
+
+// getAPIKeyScope returns the scope of the request's API key.
+func getAPIKeyScope(ctx context.Context) access.Scope {
+	scope, _ := ctx.Value(apiKeyScopeContextKey{}).(access.Scope)
+	return scope
 }

@@ -13,9 +13,12 @@ import (
 
 	"floorsight/server/api"
 	"floorsight/server/internal/account"
+	"floorsight/server/internal/apikey"
 	"floorsight/server/internal/config"
 	"floorsight/server/internal/event"
+	"floorsight/server/internal/ingest"
 	"floorsight/server/internal/media"
+	"floorsight/server/internal/realtime"
 	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
@@ -28,6 +31,10 @@ type Handlers struct {
 	Accounts *account.Service
 	Stores   *retailstore.Service
 	Media    *media.Service
+
+	Ingest   *ingest.Service
+	APIKeys  *apikey.Service
+	Realtime *realtime.Hub
 
 	Events          *event.Service
 	Recommendations *recommendation.Service
@@ -56,5 +63,6 @@ func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) 
 
 	RegisterHandlers(router, NewStrictHandler(handlers, nil))
 	handlers.registerFileRoutes(router)
+	router.GET("/live", handlers.connectLiveUpdates)
 	return router, nil
 }

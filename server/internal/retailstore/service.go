@@ -1,10 +1,13 @@
 package retailstore
 
 import (
+	"context"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"floorsight/server/internal/calendar"
 )
 
 // FloorPlanAttacher is implemented by package media, which imports this package.
@@ -18,4 +21,6 @@ type Service struct {
 	DB         *gorm.DB
 	Now        func() time.Time
 	FloorPlans FloorPlanAttacher
+	// ConvertTimeZone moves the records of a locked store from previousZone to its new zone.
+	ConvertTimeZone func(ctx context.Context, tx *gorm.DB, store Store, previousZone calendar.TimeZone) error
 }

@@ -80,6 +80,11 @@ func (s *Service) UpdateStore(ctx context.Context, scope access.Scope, storeID u
 				return err
 			}
 		}
+		if updated.TimeZone.String() != previous.TimeZone.String() {
+			if err := s.ConvertTimeZone(ctx, tx, updated, previous.TimeZone); err != nil {
+				return err
+			}
+		}
 		return tx.Select("*").Updates(&updated).Error
 	})
 	if err != nil {

@@ -1,0 +1,198 @@
+package ingest
+
+import (
+	"regexp"
+	"strings"
+	"time"
+	"unicode/utf8"
+
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/shopspring/decimal"
+
+	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/figure"
+	"floorsight/server/internal/retailstore"
+)
+
+// The numeric limits keep every sum over a day's records within a bigint.
+const (
+	maxTextLength = 200
+	maxCount      = 1_000_000
+	maxDwellSec   = 24 * 60 * 60
+	maxAmount     = 100_000_000_000
+
+	thousandthsDigitCount = 3
+)
+
+var decimalPattern = regexp.MustCompile(`^[+-]?(\d+\.?\d*|\.\d+)$`)
+
+// storeRules holds the store's settings that validation depends on.
+type storeRules struct {
+	timeZone         calendar.TimeZone
+	amountDigitCount int32
+	areaIDsByNameKey map[string]pgtype.UUID
+}
+
+func newStoreRules(store retailstore.Store, areas []retailstore.Area) storeRules {
+	rules := storeRules{
+		timeZone:         store.TimeZone,
+		amountDigitCount: int32(figure.GetCurrencyDigits(store.Currency)),
+		areaIDsByNameKey: map[string]pgtype.UUID{},
+	}
+	for _, area := range areas {
+		rules.areaIDsByNameKey[area.NameKey] = pgtype.UUID{Bytes: area.ID, Valid: true}
+	}
+	return rules
+}
+
+// recordTime holds the time columns of a traffic record or a receipt.
+type recordTime struct {
+	instant   time.Time
+	localTime time.Time
+	hasOffset bool
+}
+
+func (t recordTime) getDate() calendar.Date {
+	return calendar.DateOf(t.localTime)
+}
+
+// rowParser converts the cells of one row and keeps the row's first error. Its methods
+// return the zero value for an empty or invalid cell.
+type rowParser struct {
+	storeRules
+	row *row
+	err *RowError
+}
+
+func newRowParser(rules storeRules, source *row) rowParser {
+	parser := rowParser{storeRules: rules, row: source}
+	if source.ParseError != "" {
+		parser.rejectRow(string(source.ParseError), string(source.ParseErrorField), source.getUnparsedCell())
+	}
+	return parser
+}
+
+func (p *rowParser) rejectRow(code, field string, value cell) {
+	if p.err == nil {
+		p.err = newRowError(p.row, RowError{Code: code, Field: field, Value: string(value)})
+	}
+}
+
+func (p *rowParser) requireValue(field string, value cell) {
+	if value == "" {
+		p.rejectRow(codeMissingValue, field, value)
+	}
+}
+
+func (p *rowParser) parseText(field string, value cell) string {
+	text := string(value)
+	if utf8.RuneCountInString(text) > maxTextLength || strings.ContainsRune(text, 0) || !utf8.ValidString(text) {
+		p.rejectRow(codeInvalidText, field, value)
+		return ""
+	}
+	return text
+}
+
+func (p *rowParser) parseArea() pgtype.UUID {
+	name := p.parseText("area", p.row.Area)
+	if name == "" {
+		return pgtype.UUID{}
+	}
+	areaID, ok := p.areaIDsByNameKey[retailstore.NormalizeName(name)]
+	if !ok {
+		p.rejectRow(codeUnknownArea, "area", p.row.Area)
+	}
+	return areaID
+}
+
+// parseTimes returns the times that a required cell can mean: one, or two in the hour that
+// DST repeats, the earlier first.
+func (p *rowParser) parseTimes(field string, value cell) []recordTime {
+	p.requireValue(field, value)
+	parsed, ok := parseTimestamp(string(value))
+	if !ok {
+		p.rejectRow(codeInvalidDate, field, value)
+		return nil
+	}
+	if year := parsed.value.Year(); year < minYear || year > maxYear {
+		p.rejectRow(codeDateOutOfRange, field, value)
+		return nil
+	}
+	var times []recordTime
+	for _, instant := range p.findInstants(parsed) {
+		times = append(times, recordTime{instant: instant, localTime: p.timeZone.GetWallClock(instant), hasOffset: parsed.hasOffset})
+	}
+	if len(times) == 0 {
+		p.rejectRow(codeSkippedLocalTime, field, value)
+	}
+	return times
+}
+
+func (p *rowParser) findInstants(parsed timestamp) []time.Time {
+	switch {
+	case parsed.hasOffset:
+		return []time.Time{parsed.value.UTC()}
+	case parsed.hasTime:
+		return p.timeZone.FindInstants(parsed.value)
+	default:
+		// A date means the start of its day, also where DST skips or repeats midnight.
+		return []time.Time{p.timeZone.GetInstant(parsed.value)}
+	}
+}
+
+// parseCount parses an integer of 0 or more, and rejects a negative number with negativeCode.
+func (p *rowParser) parseCount(field string, value cell, negativeCode string) pgtype.Int8 {
+	number, ok := p.parseDecimal(field, value, maxCount, codeInvalidCount)
+	switch {
+	case !ok:
+	case number.IsNegative():
+		p.rejectRow(negativeCode, field, value)
+	case !number.IsInteger():
+		p.rejectRow(codeInvalidCount, field, value)
+	default:
+		return pgtype.Int8{Int64: number.IntPart(), Valid: true}
+	}
+	return pgtype.Int8{}
+}
+
+// parseDwell returns avgDwellSec in milliseconds.
+func (p *rowParser) parseDwell() pgtype.Int8 {
+	seconds, ok := p.parseDecimal("avgDwellSec", p.row.AvgDwellSec, maxDwellSec, codeInvalidNumber)
+	if !ok {
+		return pgtype.Int8{}
+	}
+	if seconds.IsNegative() {
+		p.rejectRow(codeNegativeNumber, "avgDwellSec", p.row.AvgDwellSec)
+	}
+	return convertToThousandths(seconds, thousandthsDigitCount)
+}
+
+// parseAmount returns a signed amount in thousandths, rounded to the currency's precision.
+func (p *rowParser) parseAmount(field string, value cell) pgtype.Int8 {
+	amount, ok := p.parseDecimal(field, value, maxAmount, codeInvalidNumber)
+	if !ok {
+		return pgtype.Int8{}
+	}
+	return convertToThousandths(amount, p.amountDigitCount)
+}
+
+func (p *rowParser) parseDecimal(field string, value cell, maxMagnitude int64, invalidCode string) (decimal.Decimal, bool) {
+	if value == "" {
+		return decimal.Zero, false
+	}
+	if len(value) > maxTextLength || !decimalPattern.MatchString(string(value)) {
+		p.rejectRow(invalidCode, field, value)
+		return decimal.Zero, false
+	}
+	number := decimal.RequireFromString(string(value))
+	if number.Abs().GreaterThan(decimal.NewFromInt(maxMagnitude)) {
+		p.rejectRow(codeNumberTooLarge, field, value)
+		return decimal.Zero, false
+	}
+	return number, true
+}
+
+// convertToThousandths first rounds number half away from zero to digitCount decimals.
+func convertToThousandths(number decimal.Decimal, digitCount int32) pgtype.Int8 {
+	return pgtype.Int8{Int64: number.Round(digitCount).Shift(thousandthsDigitCount).IntPart(), Valid: true}
+}

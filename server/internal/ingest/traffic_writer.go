@@ -1,0 +1,80 @@
+package ingest
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/samber/lo"
+	"gorm.io/gorm"
+
+	"floorsight/server/internal/calendar"
+)
+
+const upsertTrafficSQL = `
+INSERT INTO traffic_records (store_id, source, recorded_at, local_time, has_offset, area_id, sensor, visitors_in, avg_dwell_ms)
+SELECT ?::uuid, ?::text, *
+FROM unnest(?::timestamptz[], ?::timestamp[], ?::boolean[], ?::uuid[], ?::text[], ?::integer[], ?::integer[])
+ON CONFLICT (store_id, recorded_at, area_id, sensor) DO UPDATE
+SET visitors_in = excluded.visitors_in, avg_dwell_ms = excluded.avg_dwell_ms,
+    local_time = excluded.local_time, has_offset = excluded.has_offset, source = excluded.source`
+
+const deleteCoveredTrafficSQL = `
+DELETE FROM traffic_records AS record
+USING unnest(?::date[], ?::uuid[]) AS covered (local_date, area_id)
+WHERE record.store_id = ? AND record.recorded_at >= ? AND record.recorded_at < ?
+  AND record.local_time::date = covered.local_date AND record.area_id IS NOT DISTINCT FROM covered.area_id`
+
+// trafficRecords implements recordSet.
+type trafficRecords []trafficRecord
+
+func (records trafficRecords) listDates() []calendar.Date {
+	return lo.UniqMap(records, func(record trafficRecord, _ int) calendar.Date { return record.getDate() })
+}
+
+func (records trafficRecords) hasOnlyAreaTraffic() bool {
+	return lo.EveryBy(records, func(record trafficRecord) bool { return record.areaID.Valid })
+}
+
+func (records trafficRecords) writeRecords(tx *gorm.DB, storeID uuid.UUID, options writeOptions) error {
+	if options.replaceExisting {
+		if err := records.deleteCoveredTraffic(tx, storeID); err != nil {
+			return err
+		}
+	}
+	err := tx.Exec(upsertTrafficSQL, storeID, options.source,
+		selectColumn(records, func(record trafficRecord) time.Time { return record.instant }),
+		selectColumn(records, func(record trafficRecord) time.Time { return record.localTime }),
+		selectColumn(records, func(record trafficRecord) bool { return record.hasOffset }),
+		selectColumn(records, func(record trafficRecord) pgtype.UUID { return record.areaID }),
+		selectColumn(records, func(record trafficRecord) string { return record.sensor }),
+		selectColumn(records, func(record trafficRecord) int64 { return record.visitorsIn }),
+		selectColumn(records, func(record trafficRecord) pgtype.Int8 { return record.avgDwellMs }),
+	).Error
+	if err != nil {
+		return fmt.Errorf("upsert traffic records: %w", err)
+	}
+	return nil
+}
+
+// deleteCoveredTraffic deletes the stored traffic of each area and date that records cover.
+func (records trafficRecords) deleteCoveredTraffic(tx *gorm.DB, storeID uuid.UUID) error {
+	type areaDate struct {
+		areaID pgtype.UUID
+		date   calendar.Date
+	}
+	covered := lo.UniqMap(records, func(record trafficRecord, _ int) areaDate {
+		return areaDate{areaID: record.areaID, date: record.getDate()}
+	})
+	start, end := getDateSpan(records.listDates()).GetInstantBounds()
+	err := tx.Exec(deleteCoveredTrafficSQL,
+		selectColumn(covered, func(key areaDate) time.Time { return key.date.Time() }),
+		selectColumn(covered, func(key areaDate) pgtype.UUID { return key.areaID }),
+		storeID, start, end,
+	).Error
+	if err != nil {
+		return fmt.Errorf("delete replaced traffic records: %w", err)
+	}
+	return nil
+}
