@@ -12,7 +12,7 @@ const { printMail, printSummary } = require('./runner/output');
 const { checkPostgres, createDatabaseIfMissing } = require('./runner/postgres');
 const { startPreviewServer } = require('./runner/previewServer');
 const { checkRedis } = require('./runner/redis');
-const { runChecks } = require('./runner/runChecks');
+const { waitForAll } = require('./waitForAll');
 const { readSettings } = require('./runner/settings');
 const { loadDemo } = require('./seed');
 
@@ -61,7 +61,7 @@ async function startDevelopment() {
   );
   const previewPort = Number(settings.PREVIEW_PORT);
   const smtpPort = Number(settings.SMTP_PORT);
-  await runChecks([
+  await waitForAll([
     checkGo(),
     checkPostgres(settings.DATABASE_URL, 'DATABASE_URL'),
     checkRedis(settings.REDIS_URL, 'REDIS_URL'),

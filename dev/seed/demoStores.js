@@ -8,8 +8,8 @@ function createOpeningHours({ daily, saturday = daily, sunday = daily }) {
 
 /**
  * Each profile holds a store's settings and the parameters of its generated data.
- * `dailyVisitors` is the traffic of an average day, and `basketFactor` scales the share of
- * expensive products.
+ * `dailyVisitors` is the traffic of an average day. A higher `priceSensitivity` makes expensive
+ * products rarer.
  */
 const DEMO_STORES = [
   {
@@ -25,7 +25,7 @@ const DEMO_STORES = [
     yearlyGrowth: 0.07,
     conversionRate: 0.139,
     dwellSeconds: 760,
-    basketFactor: 1,
+    priceSensitivity: 0.9,
     registerCount: 4,
   },
   {
@@ -41,7 +41,7 @@ const DEMO_STORES = [
     yearlyGrowth: 0.02,
     conversionRate: 0.159,
     dwellSeconds: 980,
-    basketFactor: 2,
+    priceSensitivity: 0.45,
     registerCount: 3,
   },
   {
@@ -57,7 +57,7 @@ const DEMO_STORES = [
     yearlyGrowth: 0.11,
     conversionRate: 0.15,
     dwellSeconds: 640,
-    basketFactor: 0.8,
+    priceSensitivity: 0.95,
     registerCount: 3,
   },
   {
@@ -74,7 +74,7 @@ const DEMO_STORES = [
     yearlyGrowth: -0.04,
     conversionRate: 0.173,
     dwellSeconds: 700,
-    basketFactor: 0.7,
+    priceSensitivity: 1,
     registerCount: 2,
   },
   {
@@ -91,7 +91,7 @@ const DEMO_STORES = [
     yearlyGrowth: 0.05,
     conversionRate: 0.098,
     dwellSeconds: 310,
-    basketFactor: 0.1,
+    priceSensitivity: 2.2,
     registerCount: 3,
   },
   {
@@ -105,7 +105,7 @@ const DEMO_STORES = [
     yearlyGrowth: 0.14,
     conversionRate: 0.088,
     dwellSeconds: 380,
-    basketFactor: 0.3,
+    priceSensitivity: 1.5,
     registerCount: 2,
   },
 ].map(profile => ({ currency: 'EUR', ...profile }));

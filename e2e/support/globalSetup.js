@@ -18,7 +18,7 @@ const {
 } = require('../../dev/runner/postgres');
 const { startPreviewServer } = require('../../dev/runner/previewServer');
 const { checkRedis, deleteRedisNamespace } = require('../../dev/runner/redis');
-const { runChecks } = require('../../dev/runner/runChecks');
+const { waitForAll } = require('../../dev/waitForAll');
 const { appendMail } = require('./mailbox');
 
 const MAINTENANCE_URL =
@@ -51,7 +51,7 @@ async function createStorage(cleanups) {
 }
 
 async function startServices(cleanups) {
-  await runChecks([
+  await waitForAll([
     checkGo(),
     checkPostgres(MAINTENANCE_URL, 'TEST_DATABASE_URL'),
     checkRedis(REDIS_URL, 'TEST_REDIS_URL'),
