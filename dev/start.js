@@ -92,12 +92,13 @@ async function startDevelopment() {
   cleanups.add(apiServer.stop);
   await apiServer.waitUntilReady();
 
+  console.log('Loading the demo chain, recent weeks first...');
   loadDemo({
     apiUrl,
     mailSink,
     historyDayCount: Number(settings.DEMO_HISTORY_DAYS),
     signal: shutdown.signal,
-  }).catch(printError);
+  }).then(() => console.log('Finished loading the demo chain.'), printError);
   bundleBuild.then(() => printSummary({ previewUrl: preview.url, apiUrl }));
 
   const [exitCode, signalName] = await apiServer.waitForExit();

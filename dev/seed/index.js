@@ -1,18 +1,28 @@
+const { seedAreas } = require('./seedAreas');
 const { seedOrganisation } = require('./seedOrganisation');
+const { seedOlderRecords, seedRecentRecords } = require('./seedRecords');
 const { seedStores } = require('./seedStores');
 
 /** The steps run in this order at every start, so each creates only what is missing. */
 const SEED_STEPS = [
-  // One step a line.
+  seedAreas,
+  seedRecentRecords,
+  // This step takes longest, so it stays last.
+  seedOlderRecords,
 ];
 
-/** Loads the demo chain through the API. */
+/** Loads the demo chain through the API. A failed step does not prevent the later ones. */
 async function loadDemo(options) {
   const api = await seedOrganisation(options.apiUrl);
   const stores = await seedStores(api);
   const context = { ...options, api, stores, loadedUntil: new Date() };
   for (const runStep of SEED_STEPS) {
-    await runStep(context);
+    try {
+      await runStep(context);
+    } catch (error) {
+      options.signal.throwIfAborted();
+      console.error(`Demo step ${runStep.name} failed: ${error.message}`);
+    }
   }
 }
 

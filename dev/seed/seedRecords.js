@@ -12,12 +12,19 @@ const RECENT_DAY_COUNT = 14;
 const DETAILED_DAY_COUNT = 92;
 
 async function getRecordSummary({ api, store, kind }, from, to) {
-  const summary = await api.get(`/stores/${store.id}/records`, { params: { from, to } });
+  const summary = await api.get(`/stores/${store.id}/records`, {
+    params: { from, to },
+  });
   return summary[kind];
 }
 
 function generateDates({ store, kind, loadedUntil }, dates, hasDetails) {
-  return dates.flatMap(date => generateDayRows(store.profile, date, { to: loadedUntil, hasDetails })[kind]);
+  return dates.flatMap(
+    date =>
+      generateDayRows(store.profile, date, { to: loadedUntil, hasDetails })[
+        kind
+      ],
+  );
 }
 
 async function importPeriod({ api, store, kind }, periodName, rows) {
@@ -31,7 +38,8 @@ async function importPeriod({ api, store, kind }, periodName, rows) {
 async function completeDate(series, date) {
   const { count } = await getRecordSummary(series, date, date);
   const rows = generateDates(series, [date], true);
-  const records = series.kind === 'pos' ? Object.values(groupBy(rows, 'receiptNo')) : rows;
+  const records =
+    series.kind === 'pos' ? Object.values(groupBy(rows, 'receiptNo')) : rows;
   await importPeriod(series, date, records.slice(count).flat());
 }
 
@@ -39,7 +47,11 @@ async function completeDate(series, date) {
 async function importDates(series, dates, hasDetails) {
   const datesByMonth = groupBy(dates, date => date.slice(0, 'YYYY-MM'.length));
   for (const [month, monthDates] of Object.entries(datesByMonth).reverse()) {
-    await importPeriod(series, month, generateDates(series, monthDates, hasDetails));
+    await importPeriod(
+      series,
+      month,
+      generateDates(series, monthDates, hasDetails),
+    );
   }
 }
 
@@ -47,7 +59,11 @@ async function importMissingDates(series, dayCount) {
   const { today } = series;
   const firstDate = addDays(today, -dayCount);
   const firstDetailedDate = addDays(today, -DETAILED_DAY_COUNT);
-  const { dates: storedDates } = await getRecordSummary(series, firstDate, today);
+  const { dates: storedDates } = await getRecordSummary(
+    series,
+    firstDate,
+    today,
+  );
   const [detailedDates, olderDates] = partition(
     difference(listDates(firstDate, today), storedDates),
     date => date >= firstDetailedDate,
@@ -69,17 +85,25 @@ function loadEachSeries(context, loadSeries) {
 function seedRecentRecords(context) {
   return loadEachSeries(context, async series => {
     const { today, historyDayCount } = series;
-    const { dates } = await getRecordSummary(series, addDays(today, -historyDayCount), today);
+    const { dates } = await getRecordSummary(
+      series,
+      addDays(today, -historyDayCount),
+      today,
+    );
     if (dates.length > 0) {
       await completeDate(series, dates.at(-1));
     }
-    await importMissingDates(series, Math.min(RECENT_DAY_COUNT, historyDayCount));
+    await importMissingDates(
+      series,
+      Math.min(RECENT_DAY_COUNT, historyDayCount),
+    );
   });
 }
 
-async function seedOlderRecords(context) {
-  await loadEachSeries(context, series => importMissingDates(series, context.historyDayCount));
-  console.log(`The demo's ${context.historyDayCount} days of history are loaded.`);
+function seedOlderRecords(context) {
+  return loadEachSeries(context, series =>
+    importMissingDates(series, context.historyDayCount),
+  );
 }
 
 module.exports = { seedOlderRecords, seedRecentRecords };

@@ -3,8 +3,14 @@ const AREAS = require('./areas.json');
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Areas with many visitors and few receipts, which the highTrafficLowConversion rule reports. */
-const LOW_CONVERSION_AREAS = { 'Harbor Mall': 'Aisle 4', 'Riverside Park': 'Plants' };
-const LOW_CONVERSION_PARAMETERS = { trafficShare: 0.142, conversionFactor: 0.42 };
+const LOW_CONVERSION_AREAS = {
+  'Harbor Mall': 'Aisle 4',
+  'Riverside Park': 'Plants',
+};
+const LOW_CONVERSION_PARAMETERS = {
+  trafficShare: 0.142,
+  conversionFactor: 0.42,
+};
 
 /**
  * Areas whose dwell falls for four periods and then resets. The two entries of a period length
@@ -24,7 +30,8 @@ function getDwellFactor(storeName, areaName, date) {
   if (decline?.areaName !== areaName) {
     return 1;
   }
-  const periodCount = Date.parse(date) / DAY_MS / decline.periodDays + decline.offsetPeriods;
+  const periodCount =
+    Date.parse(date) / DAY_MS / decline.periodDays + decline.offsetPeriods;
   const periodsSinceReset = periodCount % PERIODS_PER_CYCLE;
   return DWELL_FACTOR_PER_PERIOD ** (periodsSinceReset - PERIODS_PER_CYCLE / 2);
 }
@@ -33,8 +40,10 @@ function getDwellFactor(storeName, areaName, date) {
 function listAreas(storeName, date) {
   return AREAS.map(area => ({
     ...area,
-    ...(LOW_CONVERSION_AREAS[storeName] === area.name && LOW_CONVERSION_PARAMETERS),
-    dwellSeconds: area.dwellSeconds * getDwellFactor(storeName, area.name, date),
+    ...(LOW_CONVERSION_AREAS[storeName] === area.name &&
+      LOW_CONVERSION_PARAMETERS),
+    dwellSeconds:
+      area.dwellSeconds * getDwellFactor(storeName, area.name, date),
   }));
 }
 

@@ -25,10 +25,13 @@ function listProducts(profile, { prices, skuPrefix }) {
 
 function generateLines(products, random) {
   const { count } = random.pickWeighted(LINE_COUNTS);
-  return uniq(times(count, () => random.pickWeighted(products))).map(({ sku, name, price }) => {
-    const qty = price > MAX_MULTI_BUY_PRICE ? 1 : random.pickWeighted(QUANTITIES).count;
-    return { sku, name, qty, amount: qty * price };
-  });
+  return uniq(times(count, () => random.pickWeighted(products))).map(
+    ({ sku, name, price }) => {
+      const qty =
+        price > MAX_MULTI_BUY_PRICE ? 1 : random.pickWeighted(QUANTITIES).count;
+      return { sku, name, qty, amount: qty * price };
+    },
+  );
 }
 
 /** Returns the receipts of all `buckets` of one date, numbered in time order. */
@@ -40,7 +43,10 @@ function generateReceipts(profile, date, areas, buckets) {
     weight: area.trafficShare * area.conversionFactor,
   }));
   const timesMs = buckets.flatMap(({ startMs, endMs, receiptCount }) =>
-    times(receiptCount, () => startMs + random.getFraction() * (endMs - startMs)),
+    times(
+      receiptCount,
+      () => startMs + random.getFraction() * (endMs - startMs),
+    ),
   );
   const numberPrefix = `${profile.code}-${date.slice(2).replaceAll('-', '')}`;
 
@@ -57,11 +63,21 @@ function generateReceipts(profile, date, areas, buckets) {
 }
 
 function createLineRows({ lines, ...receipt }) {
-  return lines.map(line => ({ ...receipt, ...line, amount: line.amount.toFixed(2) }));
+  return lines.map(line => ({
+    ...receipt,
+    ...line,
+    amount: line.amount.toFixed(2),
+  }));
 }
 
 function createTotalRow({ receiptNo, time, register, lines }) {
-  return { receiptNo, time, register, total: sumBy(lines, 'amount').toFixed(2), itemCount: sumBy(lines, 'qty') };
+  return {
+    receiptNo,
+    time,
+    register,
+    total: sumBy(lines, 'amount').toFixed(2),
+    itemCount: sumBy(lines, 'qty'),
+  };
 }
 
 module.exports = { createLineRows, createTotalRow, generateReceipts };

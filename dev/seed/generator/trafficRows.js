@@ -16,7 +16,9 @@ function generateAreaRows(profile, areas, bucket) {
       area: area.name,
       ...createTrafficRow({
         startMs: bucket.startMs,
-        visitorCount: random.roundStochastically(bucket.visitorCount * area.trafficShare * random.getNoise(0.7)),
+        visitorCount: random.roundStochastically(
+          bucket.visitorCount * area.trafficShare * random.getNoise(0.7),
+        ),
         dwellSeconds: area.dwellSeconds * random.getNoise(0.3),
       }),
     }))
