@@ -97,6 +97,58 @@ paths:
       responses:
         '204': { description: The session is revoked. }
         default: { $ref: '#/components/responses/Error' }
+  /auth/redeem:
+    post:
+      operationId: redeemInvitation
+      summary: Set the first password with an invitation code, and start a session
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CodeRedemption' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/forgot-password:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a reset code that lasts one hour
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [hostname, email]
+              properties:
+                hostname: { type: string }
+                email: { type: string }
+      responses:
+        '204': { description: The same whether or not the member exists. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Set a password with a reset code, and replace every session with a new one
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CodeRedemption' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Error' }
   /me:
     get:
       operationId: getAccount
@@ -108,8 +160,132 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Account' }
         default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Change the password and revoke the other sessions
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChange' }
+      responses:
+        '204': { description: The password is changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      summary: Delete the signed-in member, unless they are the last admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [currentPassword]
+              properties:
+                currentPassword: { type: string }
+      responses:
+        '204': { description: The member is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/organisation/deletion:
+    post:
+      operationId: deleteOrganisation
+      summary: Delete the organisation with all its members, stores and files (admin)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [hostname, currentPassword]
+              properties:
+                hostname: { type: string }
+                currentPassword: { type: string }
+      responses:
+        '204': { description: The organisation is deleted. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Members
+
+  /members:
+    get:
+      operationId: listMembers
+      summary: List active members, then invited ones, by e-mail address (admin)
+      responses:
+        '200':
+          description: The members.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Member' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: inviteMember
+      summary: Add a member and mail an invitation code that lasts 7 days (admin)
+      description: The `Accept-Language` header selects the language of the mail.
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberInput' }
+      responses:
+        '201':
+          description: The invited member.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        default: { $ref: '#/components/responses/Error' }
+  /members/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getMember
+      summary: Get a member (admin)
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateMember
+      summary: Replace a member's role, stores and video permission (admin)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberInput' }
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeMember
+      summary: Remove a member or revoke an invitation (admin)
+      responses:
+        '204': { description: The member is removed. }
+        default: { $ref: '#/components/responses/Error' }
+  /members/{id}/invitation:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: resendInvitation
+      summary: Replace an invited member's code and mail the new one (admin)
+      responses:
+        '204': { description: The mail is queued. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Stores
 
@@ -738,6 +914,9 @@ components:
           type: object
           description: The error code of each invalid request field.
           additionalProperties: { type: string }
+        retryAfterSec:
+          type: integer
+          description: With status 429, the seconds until the limit resets.
 
     # Accounts
 
@@ -751,6 +930,25 @@ components:
         hostname: { type: string }
         email: { type: string }
         password: { type: string }
+    NewPassword:
+      type: string
+      description: 8 to 72 bytes of UTF-8.
+    CodeRedemption:
+      type: object
+      required: [hostname, email, code, password]
+      properties:
+        hostname: { type: string }
+        email: { type: string }
+        code:
+          type: string
+          description: The mailed code. Case, spaces and hyphens are ignored.
+        password: { $ref: '#/components/schemas/NewPassword' }
+    PasswordChange:
+      type: object
+      required: [currentPassword, password]
+      properties:
+        currentPassword: { type: string }
+        password: { $ref: '#/components/schemas/NewPassword' }
     OrganisationInput:
       type: object
       required: [hostname, name, email, password]
@@ -760,7 +958,7 @@ components:
           description: 3 to 40 of a-z, 0-9 and hyphen, after trimming and lower-casing.
         name: { $ref: '#/components/schemas/Name' }
         email: { type: string }
-        password: { type: string, description: 8 to 72 bytes of UTF-8. }
+        password: { $ref: '#/components/schemas/NewPassword' }
     OrganisationLookup:
       type: object
       required: [orgId, name]
@@ -791,9 +989,24 @@ components:
 
     # Members
 
+    MemberInput:
+      type: object
+      required: [role]
+      properties:
+        email:
+          type: string
+          description: Required for an invitation. An update cannot change it.
+        role: { $ref: '#/components/schemas/Role' }
+        storeIds:
+          type: array
+          description: Empty or absent means no store. Ignored for an admin.
+          items: { $ref: '#/components/schemas/Id' }
+        canViewVideo:
+          type: boolean
+          description: Absent means false. Always true for an admin.
     Member:
       type: object
-      required: [id, orgId, userId, email, role, storeIds, canViewVideo]
+      required: [id, orgId, userId, email, role, storeIds, canViewVideo, status]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -805,6 +1018,11 @@ components:
           description: The assigned stores; empty means none. An admin sees every store.
           items: { $ref: '#/components/schemas/Id' }
         canViewVideo: { type: boolean }
+        status: { type: string, enum: [active, invited] }
+        invitationExpiresAt:
+          type: string
+          format: date-time
+          description: Present once the SMTP server has accepted an invited member's mail.
 
     # Stores
 

@@ -48,7 +48,7 @@ func (s *Service) GetOrganisation(ctx context.Context, scope access.Scope) (Orga
 
 // CreateOrganisation creates an organisation with its first admin and signs the admin in.
 // When orgID exists already, the call is a retry and only signs in.
-func (s *Service) CreateOrganisation(ctx context.Context, orgID uuid.UUID, name string, credentials Credentials) (SignInResult, error) {
+func (s *Service) CreateOrganisation(ctx context.Context, caller Caller, orgID uuid.UUID, name string, credentials Credentials) (SignInResult, error) {
 	organisation := Organisation{
 		ID:        orgID,
 		Hostname:  normalizeIdentifier(credentials.Hostname),
@@ -58,6 +58,9 @@ func (s *Service) CreateOrganisation(ctx context.Context, orgID uuid.UUID, name 
 	if !hostnamePattern.MatchString(organisation.Hostname) {
 		return SignInResult{}, apperror.NewForField(apperror.Invalid, "hostname", "invalidHostname",
 			"hostname does not match %s", hostnamePattern)
+	}
+	if err := s.countAddressAction(ctx, caller, "organisation"); err != nil {
+		return SignInResult{}, err
 	}
 	admin, err := s.newAdmin(orgID, credentials)
 	if err != nil {
@@ -75,7 +78,7 @@ func (s *Service) CreateOrganisation(ctx context.Context, orgID uuid.UUID, name 
 	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		if existing, err := s.LookUpOrganisation(ctx, organisation.Hostname); err == nil && existing.ID == orgID {
-			return s.SignIn(ctx, credentials)
+			return s.SignIn(ctx, caller, credentials)
 		}
 		return SignInResult{}, apperror.NewForField(apperror.Conflict, "hostname", "hostnameTaken",
 			"hostname %q belongs to another organisation", organisation.Hostname)

@@ -44,19 +44,19 @@ type Principal struct {
 }
 
 // SignIn verifies credentials and starts a session.
-func (s *Service) SignIn(ctx context.Context, credentials Credentials) (SignInResult, error) {
-	organisation, err := s.LookUpOrganisation(ctx, credentials.Hostname)
+func (s *Service) SignIn(ctx context.Context, caller Caller, credentials Credentials) (SignInResult, error) {
+	organisation, member, err := s.findAccount(ctx, credentials.Hostname, credentials.Email)
 	if err != nil {
 		return SignInResult{}, err
 	}
-	var member Member
-	err = s.DB.WithContext(ctx).Scopes(selectStoreIDs).
-		Find(&member, "org_id = ? AND email = ?", organisation.ID, normalizeIdentifier(credentials.Email)).Error
+	err = s.Limiter.LimitFailures(ctx, signInRule, getAttemptSubject(caller, credentials), func() error {
+		if !s.verifyPassword(member.PasswordHash, credentials.Password) {
+			return errInvalidCredentials
+		}
+		return nil
+	})
 	if err != nil {
-		return SignInResult{}, fmt.Errorf("find member: %w", err)
-	}
-	if !s.verifyPassword(member.PasswordHash, credentials.Password) {
-		return SignInResult{}, errInvalidCredentials
+		return SignInResult{}, err
 	}
 	return s.startSession(ctx, organisation, member)
 }
@@ -69,7 +69,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 		return Principal{}, err
 	}
 	var member Member
-	err = s.DB.WithContext(ctx).Scopes(selectStoreIDs).
+	err = s.DB.WithContext(ctx).Scopes(selectDetails).
 		Take(&member, "id = (SELECT member_id FROM sessions WHERE id = ?)", sessionID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Principal{}, errSessionRevoked
@@ -94,8 +94,15 @@ func (s *Service) startSession(ctx context.Context, organisation Organisation, m
 		return SignInResult{}, fmt.Errorf("delete expired sessions: %w", err)
 	}
 	newSession := session{ID: uuid.New(), MemberID: member.ID, ExpiresAt: s.Now().Add(sessionLifetime)}
-	if err := db.Create(&newSession).Error; err != nil {
-		return SignInResult{}, fmt.Errorf("create session: %w", err)
+	// The condition keeps a sign-in with the old password from outliving a concurrent password change.
+	result := db.Exec(`INSERT INTO sessions (id, member_id, expires_at)
+		SELECT ?, id, ? FROM members WHERE id = ? AND password_hash = ? FOR SHARE`,
+		newSession.ID, newSession.ExpiresAt, newSession.MemberID, member.PasswordHash)
+	if result.Error != nil {
+		return SignInResult{}, fmt.Errorf("create session: %w", result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return SignInResult{}, errInvalidCredentials
 	}
 	claims := jwt.RegisteredClaims{ID: newSession.ID.String(), ExpiresAt: jwt.NewNumericDate(newSession.ExpiresAt)}
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.JWTSecret)

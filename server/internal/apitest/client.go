@@ -29,6 +29,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// WasCompressed reports whether Body arrived with Content-Encoding gzip.
+	WasCompressed bool
 }
 
 // Get sends a GET request.
@@ -82,7 +84,7 @@ func (c Client) Send(t testing.TB, request *http.Request) Response {
 	require.NoError(t, err)
 	require.NoError(t, httpResponse.Body.Close())
 
-	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body}
+	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: body, WasCompressed: httpResponse.Uncompressed}
 	requireDocumentedResponse(t, request, response)
 	return response
 }
@@ -92,6 +94,12 @@ func (r Response) RequireStatus(t testing.TB, expectedStatus int) Response {
 	t.Helper()
 	require.Equal(t, expectedStatus, r.Status, "response body: %s", r.Body)
 	return r
+}
+
+// RequireError stops the test unless the response has expectedStatus and the error code expectedCode.
+func (r Response) RequireError(t testing.TB, expectedStatus int, expectedCode string) {
+	t.Helper()
+	require.Equal(t, expectedCode, r.RequireStatus(t, expectedStatus).GetField("code").String())
 }
 
 // GetField returns the JSON value at a gjson path, such as "items.0.name".

@@ -18,13 +18,15 @@ import (
 
 	"floorsight/server/internal/application"
 	"floorsight/server/internal/config"
+	"floorsight/server/internal/mail/mailtest"
 	"floorsight/server/internal/testenv"
 )
 
-// Server is a running server with its own database, Redis keys and media directory.
+// Server is a running server with its own database, Redis keys, media directory and mailbox.
 type Server struct {
 	URL      string
 	Settings config.Config
+	Mailbox  *mailtest.Server
 
 	logPath   string
 	fixedTime atomic.Pointer[time.Time]
@@ -40,6 +42,8 @@ func StartServer(t testing.TB) *Server {
 func StartServerWithSettings(t testing.TB, overrides map[string]string) *Server {
 	t.Helper()
 	environment := NewEnvironment(t)
+	mailbox := mailtest.StartServer(t)
+	maps.Copy(environment, mailbox.GetEnvironment())
 	maps.Copy(environment, overrides)
 	settings, err := config.Load(environment)
 	require.NoError(t, err)
@@ -51,6 +55,7 @@ func StartServerWithSettings(t testing.TB, overrides map[string]string) *Server 
 	server := &Server{
 		URL:      "http://" + listener.Addr().String(),
 		Settings: settings,
+		Mailbox:  mailbox,
 		logPath:  logFile.Name(),
 	}
 	runErrors := make(chan error, 1)

@@ -30,6 +30,8 @@ type Error struct {
 	Message string
 	// Fields maps a request field's name to the code of its error.
 	Fields map[string]string
+	// RetryAfterSec is set for kind RateLimited.
+	RetryAfterSec int
 }
 
 func (e *Error) Error() string {

@@ -76,6 +76,9 @@ func Run(ctx context.Context, listener net.Listener, options Options) (err error
 	for _, runLoop := range backgroundLoops {
 		group.Go(func() error { return runLoop(ctx) })
 	}
+	if options.Settings.SMTP.Host == "" {
+		options.Logger.WarnContext(ctx, "SMTP_HOST is not set, so invitations and reset codes cannot be delivered")
+	}
 	options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
 	return group.Wait()
 }

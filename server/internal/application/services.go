@@ -9,7 +9,9 @@ import (
 	"floorsight/server/internal/event"
 	"floorsight/server/internal/httpapi"
 	"floorsight/server/internal/ingest"
+	"floorsight/server/internal/mail"
 	"floorsight/server/internal/media"
+	"floorsight/server/internal/ratelimit"
 	"floorsight/server/internal/realtime"
 	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
@@ -31,7 +33,16 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 		Now:          deps.Now,
 		JWTSecret:    []byte(deps.Settings.JWTSecret),
 		PasswordCost: deps.PasswordCost,
+		Tasks:        deps.tasks,
+		Mail:         &mail.Sender{Settings: deps.Settings.SMTP},
+		Limiter: &ratelimit.Limiter{
+			Redis:     deps.redis,
+			Namespace: deps.Settings.RedisNamespace,
+			Secret:    []byte(deps.Settings.JWTSecret),
+		},
+		RateLimitPerAddress: deps.Settings.RateLimitPerAddress,
 	}
+	deps.tasks.RegisterHandler(account.SendCodeTask, handlers.Accounts.SendCode)
 
 	handlers.Media = &media.Service{DB: deps.db, Now: deps.Now, Logger: deps.Logger, Directory: deps.Settings.MediaDirectory}
 	loops = append(loops, handlers.Media.RunPurgeLoop)

@@ -4,6 +4,9 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net/mail"
+	"net/netip"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -20,6 +23,28 @@ type Config struct {
 	CORSOrigins    []string   `env:"CORS_ORIGINS"`
 	MediaDirectory string     `env:"MEDIA_DIRECTORY" envDefault:"media"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+
+	TrustedProxies      []netip.Prefix `env:"TRUSTED_PROXIES"`
+	RateLimitPerAddress int64          `env:"RATE_LIMIT_PER_ADDRESS" envDefault:"500"`
+	BodyReadTimeout     time.Duration  `env:"BODY_READ_TIMEOUT" envDefault:"30s"`
+
+	SMTP SMTP `envPrefix:"SMTP_"`
+}
+
+// The values of SMTP_TLS.
+const (
+	TLSMandatory = "mandatory"
+	TLSNone      = "none"
+)
+
+// SMTP describes the server that delivers mail. Without Host, mail stays queued.
+type SMTP struct {
+	Host     string `env:"HOST"`
+	Port     uint16 `env:"PORT" envDefault:"587"`
+	From     string `env:"FROM"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	TLS      string `env:"TLS" envDefault:"mandatory"`
 }
 
 // Load parses and validates the settings in environment.
@@ -28,8 +53,24 @@ func Load(environment map[string]string) (Config, error) {
 	if err != nil {
 		return Config{}, fmt.Errorf("read settings: %w", err)
 	}
-	if len(config.JWTSecret) < minJWTSecretBytes {
-		return Config{}, fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(config.JWTSecret), minJWTSecretBytes)
+	return config, config.validate()
+}
+
+func (c Config) validate() error {
+	if len(c.JWTSecret) < minJWTSecretBytes {
+		return fmt.Errorf("JWT_SECRET has %d bytes, expected at least %d", len(c.JWTSecret), minJWTSecretBytes)
 	}
-	return config, nil
+	if c.RateLimitPerAddress < 1 {
+		return fmt.Errorf("RATE_LIMIT_PER_ADDRESS is %d, expected at least 1", c.RateLimitPerAddress)
+	}
+	if c.BodyReadTimeout <= 0 {
+		return fmt.Errorf("BODY_READ_TIMEOUT is %s, expected a positive duration", c.BodyReadTimeout)
+	}
+	if c.SMTP.TLS != TLSMandatory && c.SMTP.TLS != TLSNone {
+		return fmt.Errorf("SMTP_TLS is %q, expected %q or %q", c.SMTP.TLS, TLSMandatory, TLSNone)
+	}
+	if _, err := mail.ParseAddress(c.SMTP.From); c.SMTP.Host != "" && err != nil {
+		return fmt.Errorf("SMTP_FROM is %q, expected an e-mail address: %w", c.SMTP.From, err)
+	}
+	return nil
 }

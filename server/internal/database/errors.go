@@ -10,10 +10,20 @@ import (
 const (
 	characterNotInRepertoire = "22021"
 	untranslatableCharacter  = "22P05"
+	adminShutdown            = "57P01"
 )
 
 // IsInvalidText reports whether PostgreSQL refused text with a NUL character or invalid UTF-8.
 func IsInvalidText(err error) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && (postgresError.Code == characterNotInRepertoire || postgresError.Code == untranslatableCharacter)
+}
+
+// IsUnavailable reports whether PostgreSQL is shutting down or refuses connections.
+func IsUnavailable(err error) bool {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return true
+	}
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == adminShutdown
 }

@@ -4,8 +4,10 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"strconv"
 
 	"github.com/labstack/echo/v4"
+	"github.com/samber/lo"
 
 	"floorsight/server/internal/apperror"
 	"floorsight/server/internal/database"
@@ -31,8 +33,12 @@ func writeError(err error, c echo.Context) {
 		return
 	}
 	status, body := describeError(err)
-	if c.Request().Context().Err() != nil {
+	// A body timeout also cancels the context, although the client is still connected.
+	if c.Request().Context().Err() != nil && status != http.StatusRequestTimeout {
 		status = statusClientClosedRequest
+	}
+	if body.RetryAfterSec != nil {
+		c.Response().Header().Set(echo.HeaderRetryAfter, strconv.Itoa(*body.RetryAfterSec))
 	}
 	// A failed write means that the client is gone.
 	_ = c.JSON(status, body)
@@ -40,8 +46,16 @@ func writeError(err error, c echo.Context) {
 
 // describeError maps an error to its response. It hides the text of an unexpected error.
 func describeError(err error) (int, Error) {
+	if errors.Is(err, errBodyTimeout) {
+		return http.StatusRequestTimeout, Error{Code: "timeout", Message: errBodyTimeout.Error()}
+	}
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
-		return statusesByKind[appError.Kind], Error{Code: appError.Code, Message: appError.Message, Fields: appError.Fields}
+		return statusesByKind[appError.Kind], Error{
+			Code:          appError.Code,
+			Message:       appError.Message,
+			Fields:        appError.Fields,
+			RetryAfterSec: lo.EmptyableToPtr(appError.RetryAfterSec),
+		}
 	}
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		message := fmt.Sprintf("request body exceeds %d bytes", sizeError.Limit)
@@ -56,6 +70,9 @@ func describeError(err error) (int, Error) {
 	}
 	if database.IsInvalidText(err) {
 		return http.StatusUnprocessableEntity, Error{Code: "invalidValue", Message: "text contains a NUL character or invalid UTF-8"}
+	}
+	if database.IsUnavailable(err) {
+		return http.StatusServiceUnavailable, Error{Code: "unavailable", Message: "database is unavailable"}
 	}
 	return http.StatusInternalServerError, Error{Code: "internalError", Message: "internal server error"}
 }

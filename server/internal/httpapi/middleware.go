@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -8,6 +9,9 @@ import (
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 )
+
+// minCompressedBytes is about one TCP segment; compressing less saves no packet.
+const minCompressedBytes = 1400
 
 // logRequests logs the route pattern rather than the URI, and no address or member, so the
 // log holds no identity.
@@ -50,4 +54,13 @@ func setResponseHeaders(next echo.HandlerFunc) echo.HandlerFunc {
 		c.Response().Header().Set(echo.HeaderXContentTypeOptions, "nosniff")
 		return next(c)
 	}
+}
+
+// compressResponses skips streaming operations, since gzip breaks Range requests and WebSockets.
+func compressResponses(policies routePolicies) echo.MiddlewareFunc {
+	return middleware.GzipWithConfig(middleware.GzipConfig{
+		Level:     gzip.BestSpeed,
+		MinLength: minCompressedBytes,
+		Skipper:   func(c echo.Context) bool { return policies[getRouteKey(c)].isStreaming },
+	})
 }

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"slices"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -15,6 +16,8 @@ type routePolicy struct {
 	securityScheme       string
 	maxBodyBytes         int64
 	isValidatedByHandler bool
+	// isStreaming marks an operation that writes a file or takes over the connection.
+	isStreaming bool
 }
 
 // routePolicies is keyed by method and Echo route, such as "GET /stores/:id".
@@ -32,7 +35,7 @@ func readRoutePolicies(document *openapi3.T) routePolicies {
 }
 
 func readRoutePolicy(operation *openapi3.Operation, security openapi3.SecurityRequirements) routePolicy {
-	policy := routePolicy{maxBodyBytes: defaultMaxBodyBytes}
+	policy := routePolicy{maxBodyBytes: defaultMaxBodyBytes, isStreaming: slices.Contains(operation.Tags, "streaming")}
 	if operation.Security != nil {
 		security = *operation.Security
 	}

@@ -53,8 +53,9 @@ func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) 
 
 	router := echo.New()
 	router.HTTPErrorHandler = writeError
-	router.IPExtractor = echo.ExtractIPDirect()
+	router.IPExtractor = newIPExtractor(settings.TrustedProxies)
 	router.Use(logRequests(logger), recoverPanics(), setResponseHeaders)
+	router.Use(limitBodyReadTime(settings.BodyReadTimeout), compressResponses(policies), attachCaller)
 	if len(settings.CORSOrigins) > 0 {
 		router.Use(middleware.CORSWithConfig(middleware.CORSConfig{AllowOrigins: settings.CORSOrigins, MaxAge: corsMaxAgeSec}))
 	}
