@@ -549,6 +549,58 @@ paths:
 
   # Transactions
 
+  /transactions:
+    get:
+      operationId: listTransactions
+      summary: List a store's receipts, newest first
+      parameters:
+        - $ref: '#/components/parameters/TransactionStoreId'
+        - $ref: '#/components/parameters/TransactionFrom'
+        - $ref: '#/components/parameters/TransactionTo'
+        - $ref: '#/components/parameters/TransactionRegister'
+        - $ref: '#/components/parameters/TransactionSearch'
+        - $ref: '#/components/parameters/TransactionClipId'
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { type: string, maxLength: 64 }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 1000, default: 50 }
+      responses:
+        '200':
+          description: A page of receipts.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Transaction' }
+                  nextCursor:
+                    { type: string, description: Absent on the last page. }
+        default: { $ref: '#/components/responses/Error' }
+  /transactions/summary:
+    get:
+      operationId: getTransactionSummary
+      summary: Total the receipts that a filter selects
+      parameters:
+        - $ref: '#/components/parameters/TransactionStoreId'
+        - $ref: '#/components/parameters/TransactionFrom'
+        - $ref: '#/components/parameters/TransactionTo'
+        - $ref: '#/components/parameters/TransactionRegister'
+        - $ref: '#/components/parameters/TransactionSearch'
+        - $ref: '#/components/parameters/TransactionClipId'
+      responses:
+        '200':
+          description: The totals.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TransactionSummary' }
+        default: { $ref: '#/components/responses/Error' }
+
   # Files and clips
 
   /files:
@@ -868,6 +920,33 @@ components:
       name: id
       in: path
       required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    TransactionStoreId:
+      name: storeId
+      in: query
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    TransactionFrom:
+      name: from
+      in: query
+      schema: { $ref: '#/components/schemas/Date' }
+    TransactionTo:
+      name: to
+      in: query
+      schema: { $ref: '#/components/schemas/Date' }
+    TransactionRegister:
+      name: register
+      in: query
+      schema: { type: string, maxLength: 200 }
+    TransactionSearch:
+      name: search
+      in: query
+      description: A part of the receipt number, in any case.
+      schema: { type: string, maxLength: 200 }
+    TransactionClipId:
+      name: clipId
+      in: query
+      description: Only receipts during this clip (video permission).
       schema: { $ref: '#/components/schemas/Id' }
     IdempotencyKey:
       name: Idempotency-Key
@@ -1249,6 +1328,48 @@ components:
           description: Accurate to a minute; absent until the first use.
 
     # Transactions
+
+    Transaction:
+      type: object
+      required:
+        [id, storeId, receiptNo, register, time, total, itemCount, lines, clips]
+      properties:
+        id: { type: string }
+        storeId: { $ref: '#/components/schemas/Id' }
+        areaId: { $ref: '#/components/schemas/Id' }
+        areaName: { type: string }
+        receiptNo: { type: string }
+        register: { type: string, description: Empty when unknown. }
+        time: { type: string, format: date-time }
+        total: { type: number, format: double }
+        itemCount: { type: integer, nullable: true }
+        lines:
+          type: array
+          items: { $ref: '#/components/schemas/TransactionLine' }
+        clips:
+          type: array
+          description: The clips that cover `time`; none without the video permission.
+          items: { $ref: '#/components/schemas/MediaClip' }
+    TransactionLine:
+      type: object
+      required: [sku, name, qty, amount, unitPrice]
+      properties:
+        sku: { type: string }
+        name: { type: string }
+        qty: { type: integer, format: int64 }
+        amount: { type: number, format: double, nullable: true }
+        unitPrice: { type: number, format: double, nullable: true }
+    TransactionSummary:
+      type: object
+      required: [transactions, sales, avgBasket, registers]
+      properties:
+        transactions: { type: number, format: double, nullable: true }
+        sales: { type: number, format: double, nullable: true }
+        avgBasket: { type: number, format: double, nullable: true }
+        registers:
+          type: array
+          description: The registers of the receipts that the other filters select.
+          items: { type: string }
 
     # Files and clips
 

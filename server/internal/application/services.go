@@ -13,6 +13,7 @@ import (
 	"floorsight/server/internal/media"
 	"floorsight/server/internal/ratelimit"
 	"floorsight/server/internal/realtime"
+	"floorsight/server/internal/receipt"
 	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
@@ -60,6 +61,8 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 	}
 	deps.tasks.RegisterHandler(ingest.ImportTaskType, handlers.Ingest.RunImportTask)
 	loops = append(loops, handlers.Realtime.Run, handlers.Ingest.RunRequeueLoop)
+
+	handlers.Receipts = &receipt.Service{DB: deps.db}
 
 	handlers.Events = &event.Service{DB: deps.db, Now: deps.Now}
 	handlers.Recommendations = &recommendation.Service{DB: deps.db, Now: deps.Now}

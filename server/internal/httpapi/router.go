@@ -19,6 +19,7 @@ import (
 	"floorsight/server/internal/ingest"
 	"floorsight/server/internal/media"
 	"floorsight/server/internal/realtime"
+	"floorsight/server/internal/receipt"
 	"floorsight/server/internal/recommendation"
 	"floorsight/server/internal/retailstore"
 )
@@ -31,6 +32,7 @@ type Handlers struct {
 	Accounts *account.Service
 	Stores   *retailstore.Service
 	Media    *media.Service
+	Receipts *receipt.Service
 
 	Ingest   *ingest.Service
 	APIKeys  *apikey.Service
