@@ -290,6 +290,19 @@ paths:
   # Stores
 
   /stores:
+    get:
+      operationId: listStores
+      summary: List stores by name, with today's figures against a week earlier
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - $ref: '#/components/parameters/Currency'
+      responses:
+        '200':
+          description: The stores and their sum.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StoreList' }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createStore
       summary: Create a store (admin)
@@ -365,7 +378,123 @@ paths:
 
   # Metrics
 
+  /stores/{id}/dashboard:
+    get:
+      operationId: getDashboard
+      summary: Get a store's figures for one day
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - name: date
+          in: query
+          description: Defaults to the store's today.
+          schema: { $ref: '#/components/schemas/Date' }
+        - name: compare
+          in: query
+          schema:
+            type: string
+            enum: [previousWeek, previousYearSameWeekday]
+            default: previousWeek
+      responses:
+        '200':
+          description: The day's figures.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
+        default: { $ref: '#/components/responses/Error' }
+  /stores/{id}/heat-map:
+    get:
+      operationId: getHeatMap
+      summary: Get the figures of a store's areas against the previous period
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The areas by name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HeatMap' }
+        default: { $ref: '#/components/responses/Error' }
+  /metrics:
+    get:
+      operationId: getMetrics
+      summary: Get all totals and one metric's series, for a range and its comparison
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/Compare'
+        - $ref: '#/components/parameters/Currency'
+        - name: granularity
+          in: query
+          schema: { type: string, enum: [day, week, month, year], default: day }
+        - name: metric
+          in: query
+          description: Defaults to `traffic`.
+          schema: { $ref: '#/components/schemas/Metric' }
+      responses:
+        '200':
+          description: Both periods.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Trend' }
+        default: { $ref: '#/components/responses/Error' }
+  /incomplete-days:
+    get:
+      operationId: listIncompleteDays
+      summary: List the store-days that conversion leaves out
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The store-days.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IncompleteDayList' }
+        default: { $ref: '#/components/responses/Error' }
+
   # Ranking, peak hours and forecast
+
+  /ranking:
+    get:
+      operationId: getRanking
+      summary: Get each store's totals and their change
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/Compare'
+        - $ref: '#/components/parameters/Currency'
+        - name: likeForLike
+          in: query
+          description: Keeps the stores with data on 90% of their open days in both periods.
+          schema: { type: boolean, default: false }
+      responses:
+        '200':
+          description: The stores by name.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Ranking' }
+        default: { $ref: '#/components/responses/Error' }
+  /peak-hours:
+    get:
+      operationId: getPeakHours
+      summary: Get traffic, sales and conversion by weekday and hour
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/Currency'
+      responses:
+        '200':
+          description: The grid and the hours that lose most sales.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PeakHours' }
+        default: { $ref: '#/components/responses/Error' }
 
   # Imports, ingest and data health
 
@@ -948,6 +1077,39 @@ components:
       in: query
       description: Only receipts during this clip (video permission).
       schema: { $ref: '#/components/schemas/Id' }
+    StoreIds:
+      name: storeIds
+      in: query
+      description: Defaults to all of the member's stores.
+      explode: false
+      schema:
+        type: array
+        items: { $ref: '#/components/schemas/Id' }
+    From:
+      name: from
+      in: query
+      required: true
+      schema: { $ref: '#/components/schemas/Date' }
+    To:
+      name: to
+      in: query
+      required: true
+      description: Inclusive. A reversed range, or one over 10 years, answers 422.
+      schema: { $ref: '#/components/schemas/Date' }
+    Currency:
+      name: currency
+      in: query
+      description: |
+        Amounts cover the selected stores of this currency. Defaults to the currency with
+        most stores, also when no selected store has the given one.
+      schema: { type: string, maxLength: 3 }
+    Compare:
+      name: compare
+      in: query
+      schema:
+        type: string
+        enum: [none, previousPeriod, previousYear, previousYearSameWeekday]
+        default: none
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1159,9 +1321,514 @@ components:
 
     # Areas
 
+    AreaType:
+      type: string
+      enum: [department, aisle, display]
+    Rect:
+      type: object
+      description: Fractions of the floor plan's width and height.
+      required: [x, y, w, h]
+      properties:
+        x: { type: number, format: double }
+        y: { type: number, format: double }
+        w: { type: number, format: double }
+        h: { type: number, format: double }
+
     # Metrics
 
+    Figure:
+      type: number
+      format: double
+      nullable: true
+    Metric:
+      type: string
+      enum: [traffic, sales, transactions, conversion, avgDwellSec, avgBasket]
+    Totals:
+      type: object
+      required:
+        [traffic, sales, transactions, conversion, avgDwellSec, avgBasket]
+      properties:
+        traffic: { $ref: '#/components/schemas/Figure' }
+        sales: { $ref: '#/components/schemas/Figure' }
+        transactions: { $ref: '#/components/schemas/Figure' }
+        conversion: { $ref: '#/components/schemas/Figure' }
+        avgDwellSec: { $ref: '#/components/schemas/Figure' }
+        avgBasket: { $ref: '#/components/schemas/Figure' }
+    ComparedTotals:
+      type: object
+      required:
+        [
+          totals,
+          comparisonTotals,
+          changePercent,
+          conversionChangePoints,
+          incompleteDayCount,
+        ]
+      properties:
+        totals: { $ref: '#/components/schemas/Totals' }
+        comparisonTotals: { $ref: '#/components/schemas/Totals' }
+        changePercent: { $ref: '#/components/schemas/Totals' }
+        conversionChangePoints: { $ref: '#/components/schemas/Figure' }
+        incompleteDayCount:
+          type: integer
+          description: The days of the current period that conversion leaves out.
+    CurrencyOption:
+      type: object
+      required: [code, storeCount]
+      properties:
+        code: { type: string }
+        storeCount: { type: integer }
+    CurrencySelection:
+      type: object
+      required: [currency, currencies]
+      properties:
+        currency:
+          type: string
+          nullable: true
+          description: The currency of the amounts; null without stores.
+        currencies:
+          type: array
+          items: { $ref: '#/components/schemas/CurrencyOption' }
+    Cutoff:
+      type: object
+      required: [date, time]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        time:
+          type: string
+          description: Wall-clock HH:mm, exclusive; 24:00 includes the whole date.
+    Cutoffs:
+      type: object
+      description: Where the comparison totals stop. Present only while the period is running.
+      required: [traffic, receipts]
+      properties:
+        traffic: { $ref: '#/components/schemas/Cutoff' }
+        receipts: { $ref: '#/components/schemas/Cutoff' }
+    Opening:
+      type: object
+      required: [status]
+      properties:
+        status:
+          type: string
+          enum: [open, opensLater, closed, closedToday]
+        time:
+          type: string
+          description: The opening time for `opensLater`, else the closing time.
+    StoreStatus:
+      type: object
+      description: The store now, whichever date is requested.
+      required:
+        [
+          today,
+          opening,
+          lastTrafficAt,
+          lastReceiptAt,
+          latestDataDate,
+          isTrafficSilent,
+          isPosSilent,
+        ]
+      properties:
+        today: { $ref: '#/components/schemas/Date' }
+        opening: { $ref: '#/components/schemas/Opening' }
+        lastTrafficAt: { type: string, format: date-time, nullable: true }
+        lastReceiptAt: { type: string, format: date-time, nullable: true }
+        latestDataDate:
+          allOf: [{ $ref: '#/components/schemas/Date' }]
+          nullable: true
+        isTrafficSilent:
+          type: boolean
+          description: Traffic has stopped arriving during opening hours.
+        isPosSilent:
+          type: boolean
+          description: Receipts have stopped arriving during opening hours.
+    SparklinePoint:
+      type: object
+      description: An hour's traffic. An `hour` is missing or repeated on a DST day.
+      required: [hour, value, comparisonValue]
+      properties:
+        hour: { type: integer }
+        value: { $ref: '#/components/schemas/Figure' }
+        comparisonValue: { $ref: '#/components/schemas/Figure' }
+    HourlyPoint:
+      allOf:
+        - $ref: '#/components/schemas/SparklinePoint'
+        - type: object
+          required: [changePercent, isPartial]
+          properties:
+            changePercent: { $ref: '#/components/schemas/Figure' }
+            isPartial:
+              type: boolean
+              description: The hour is running, so it has no change.
+    StoreListItem:
+      allOf:
+        - $ref: '#/components/schemas/Store'
+        - $ref: '#/components/schemas/StoreStatus'
+        - type: object
+          required:
+            [
+              todayTotals,
+              comparisonDate,
+              comparisonTotals,
+              changePercent,
+              conversionChangePoints,
+              incompleteDayCount,
+              cutoffs,
+              hasDailyTotalsOnly,
+              hourlyPoints,
+            ]
+          properties:
+            todayTotals: { $ref: '#/components/schemas/Totals' }
+            comparisonDate: { $ref: '#/components/schemas/Date' }
+            comparisonTotals: { $ref: '#/components/schemas/Totals' }
+            changePercent: { $ref: '#/components/schemas/Totals' }
+            conversionChangePoints: { $ref: '#/components/schemas/Figure' }
+            incompleteDayCount: { type: integer }
+            cutoffs: { $ref: '#/components/schemas/Cutoffs' }
+            hasDailyTotalsOnly: { type: boolean }
+            hourlyPoints:
+              type: array
+              items: { $ref: '#/components/schemas/SparklinePoint' }
+    ChainSummary:
+      allOf:
+        - $ref: '#/components/schemas/ComparedTotals'
+        - $ref: '#/components/schemas/CurrencySelection'
+    StoreList:
+      type: object
+      required: [items, summary]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/StoreListItem' }
+        summary: { $ref: '#/components/schemas/ChainSummary' }
+    AreaTotals:
+      type: object
+      required: [id, name, type, rect, totals, incompleteDayCount]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        type: { $ref: '#/components/schemas/AreaType' }
+        rect: { $ref: '#/components/schemas/Rect' }
+        totals: { $ref: '#/components/schemas/Totals' }
+        incompleteDayCount: { type: integer }
+    DashboardArea:
+      allOf:
+        - $ref: '#/components/schemas/AreaTotals'
+        - type: object
+          required: [conversionGapPoints]
+          properties:
+            conversionGapPoints:
+              type: number
+              format: double
+              nullable: true
+              description: The area's conversion minus the store's.
+    Dashboard:
+      allOf:
+        - $ref: '#/components/schemas/ComparedTotals'
+        - $ref: '#/components/schemas/StoreStatus'
+        - type: object
+          required:
+            [
+              date,
+              comparisonDate,
+              currency,
+              hasData,
+              hasDailyTotalsOnly,
+              hasOnlyAreaTraffic,
+              hourlyPoints,
+              areas,
+            ]
+          properties:
+            date: { $ref: '#/components/schemas/Date' }
+            comparisonDate: { $ref: '#/components/schemas/Date' }
+            currency: { type: string }
+            cutoffs: { $ref: '#/components/schemas/Cutoffs' }
+            hasData: { type: boolean }
+            hasDailyTotalsOnly:
+              type: boolean
+              description: Traffic has no times of day, so `hourlyPoints` is empty.
+            hasOnlyAreaTraffic: { type: boolean }
+            hourlyPoints:
+              type: array
+              items: { $ref: '#/components/schemas/HourlyPoint' }
+              description: The opening hours, widened to every hour with visitors.
+            areas:
+              type: array
+              items: { $ref: '#/components/schemas/DashboardArea' }
+    HeatMapArea:
+      allOf:
+        - $ref: '#/components/schemas/AreaTotals'
+        - type: object
+          required:
+            [
+              comparisonTotals,
+              changePercent,
+              conversionChangePoints,
+              trafficDensity,
+              dwellDensity,
+            ]
+          properties:
+            comparisonTotals: { $ref: '#/components/schemas/Totals' }
+            changePercent: { $ref: '#/components/schemas/Totals' }
+            conversionChangePoints: { $ref: '#/components/schemas/Figure' }
+            trafficDensity:
+              type: number
+              format: double
+              nullable: true
+              description: Visitors per 1% of the floor plan.
+            dwellDensity:
+              type: number
+              format: double
+              nullable: true
+              description: Average dwell in seconds per 1% of the floor plan.
+    HeatMap:
+      type: object
+      required:
+        [
+          currency,
+          comparisonFrom,
+          comparisonTo,
+          storeTotals,
+          incompleteDayCount,
+          latestDataDate,
+          areas,
+        ]
+      properties:
+        currency: { type: string }
+        comparisonFrom: { $ref: '#/components/schemas/Date' }
+        comparisonTo: { $ref: '#/components/schemas/Date' }
+        cutoffs: { $ref: '#/components/schemas/Cutoffs' }
+        storeTotals: { $ref: '#/components/schemas/Totals' }
+        incompleteDayCount: { type: integer }
+        latestDataDate:
+          allOf: [{ $ref: '#/components/schemas/Date' }]
+          nullable: true
+          description: The last date with area traffic, given only when the range has none.
+        areas:
+          type: array
+          items: { $ref: '#/components/schemas/HeatMapArea' }
+    TrendPoint:
+      type: object
+      description: A bucket. Only a finished bucket of the current period has a change.
+      required: [date, endDate, value, isPartial, changePercent, changePoints]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        endDate: { $ref: '#/components/schemas/Date' }
+        value: { $ref: '#/components/schemas/Figure' }
+        isPartial:
+          type: boolean
+          description: The bucket is clipped by the range, or running.
+        changePercent: { $ref: '#/components/schemas/Figure' }
+        changePoints:
+          type: number
+          format: double
+          nullable: true
+          description: Only for conversion.
+    TrendPeriod:
+      type: object
+      required: [from, to, totals, incompleteDayCount, points]
+      properties:
+        from: { $ref: '#/components/schemas/Date' }
+        to: { $ref: '#/components/schemas/Date' }
+        totals: { $ref: '#/components/schemas/Totals' }
+        incompleteDayCount: { type: integer }
+        points:
+          type: array
+          items: { $ref: '#/components/schemas/TrendPoint' }
+    SalesDriver:
+      type: object
+      description: A factor of sales over complete store-days, and the `amount` that its change moved.
+      required: [value, comparisonValue, changePercent, amount]
+      properties:
+        value: { $ref: '#/components/schemas/Figure' }
+        comparisonValue: { $ref: '#/components/schemas/Figure' }
+        changePercent: { $ref: '#/components/schemas/Figure' }
+        amount: { type: number, format: double }
+    SalesDrivers:
+      type: object
+      description: The three amounts and `otherAmount` add up to `totalAmount`.
+      required:
+        [
+          traffic,
+          conversion,
+          avgBasket,
+          conversionChangePoints,
+          otherAmount,
+          totalAmount,
+        ]
+      properties:
+        traffic: { $ref: '#/components/schemas/SalesDriver' }
+        conversion: { $ref: '#/components/schemas/SalesDriver' }
+        avgBasket: { $ref: '#/components/schemas/SalesDriver' }
+        conversionChangePoints: { $ref: '#/components/schemas/Figure' }
+        otherAmount:
+          type: number
+          format: double
+          nullable: true
+          description: The change in sales without a visitor count; null when there are none.
+        totalAmount: { type: number, format: double }
+    Trend:
+      allOf:
+        - $ref: '#/components/schemas/CurrencySelection'
+        - type: object
+          required:
+            [
+              current,
+              comparison,
+              changePercent,
+              conversionChangePoints,
+              salesDrivers,
+            ]
+          properties:
+            current: { $ref: '#/components/schemas/TrendPeriod' }
+            comparison:
+              allOf: [{ $ref: '#/components/schemas/TrendPeriod' }]
+              nullable: true
+            changePercent: { $ref: '#/components/schemas/Totals' }
+            conversionChangePoints: { $ref: '#/components/schemas/Figure' }
+            cutoffs: { $ref: '#/components/schemas/Cutoffs' }
+            salesDrivers:
+              allOf: [{ $ref: '#/components/schemas/SalesDrivers' }]
+              nullable: true
+              description: Null unless both periods have a complete store-day.
+    IncompleteDay:
+      type: object
+      required: [storeId, storeName, date, missing]
+      properties:
+        storeId: { $ref: '#/components/schemas/Id' }
+        storeName: { type: string }
+        date: { $ref: '#/components/schemas/Date' }
+        missing:
+          type: string
+          enum: [traffic, receipts]
+    IncompleteDayList:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/IncompleteDay' }
+          description: The newest 1,000.
+        totalCount: { type: integer }
+
     # Ranking, peak hours and forecast
+
+    RankingItem:
+      allOf:
+        - $ref: '#/components/schemas/ComparedTotals'
+        - type: object
+          description: Amounts are in the store's own currency.
+          required: [storeId, name, currency]
+          properties:
+            storeId: { $ref: '#/components/schemas/Id' }
+            name: { type: string }
+            currency: { type: string }
+            exclusion: { $ref: '#/components/schemas/RankingExclusion' }
+    RankingExclusion:
+      type: object
+      description: Why like-for-like leaves a store out.
+      required: [period, dataDayCount, openDayCount, firstDataDate]
+      properties:
+        period:
+          type: string
+          enum: [current, comparison]
+        dataDayCount: { type: integer }
+        openDayCount: { type: integer }
+        firstDataDate:
+          allOf: [{ $ref: '#/components/schemas/Date' }]
+          nullable: true
+    RankingHighlight:
+      type: object
+      required: [kind, storeId, name, metric, value]
+      properties:
+        kind:
+          type: string
+          enum: [fastestGrowth, largestBasket, steepestDecline]
+        storeId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        metric: { $ref: '#/components/schemas/Metric' }
+        value:
+          type: number
+          format: double
+          description: An amount for `largestBasket`, else a change in percent.
+    Ranking:
+      allOf:
+        - $ref: '#/components/schemas/CurrencySelection'
+        - type: object
+          required: [items, excludedItems, summary, highlights]
+          properties:
+            items:
+              type: array
+              items: { $ref: '#/components/schemas/RankingItem' }
+            excludedItems:
+              type: array
+              items: { $ref: '#/components/schemas/RankingItem' }
+              description: The stores that like-for-like leaves out.
+            summary: { $ref: '#/components/schemas/ComparedTotals' }
+            highlights:
+              type: array
+              items: { $ref: '#/components/schemas/RankingHighlight' }
+            comparisonFrom: { $ref: '#/components/schemas/Date' }
+            comparisonTo: { $ref: '#/components/schemas/Date' }
+            cutoffs: { $ref: '#/components/schemas/Cutoffs' }
+    PeakHourCell:
+      type: object
+      description: Traffic and sales are averages per store-day with data.
+      required: [weekday, hour, isOpen, traffic, sales, conversion]
+      properties:
+        weekday:
+          type: integer
+          description: 0 is Sunday.
+        hour: { type: integer }
+        isOpen:
+          type: boolean
+          description: A selected store is open during the hour.
+        traffic: { $ref: '#/components/schemas/Figure' }
+        sales: { $ref: '#/components/schemas/Figure' }
+        conversion: { $ref: '#/components/schemas/Figure' }
+    LostSalesHour:
+      type: object
+      description: Totals over the range. `amount` is an estimate.
+      required:
+        [weekday, hour, visitors, conversion, conversionGapPoints, amount]
+      properties:
+        weekday: { type: integer }
+        hour: { type: integer }
+        visitors: { type: integer }
+        conversion: { type: number, format: double }
+        conversionGapPoints: { type: number, format: double }
+        amount: { type: number, format: double }
+    LostSales:
+      type: object
+      description: The five hours that lose most in the stores of `currency`, against their `conversion`.
+      required: [conversion, avgBasket, totalAmount, hours]
+      properties:
+        conversion: { $ref: '#/components/schemas/Figure' }
+        avgBasket: { $ref: '#/components/schemas/Figure' }
+        totalAmount: { $ref: '#/components/schemas/Figure' }
+        hours:
+          type: array
+          items: { $ref: '#/components/schemas/LostSalesHour' }
+    PeakHours:
+      allOf:
+        - $ref: '#/components/schemas/CurrencySelection'
+        - type: object
+          required:
+            [hours, cells, lostSales, incompleteDayCount, dailyTotalStoreIds]
+          properties:
+            hours:
+              type: array
+              items: { type: integer }
+              description: The columns of the grid; empty without hourly data.
+            cells:
+              type: array
+              items: { $ref: '#/components/schemas/PeakHourCell' }
+              description: Each weekday from Monday, with each of `hours`.
+            lostSales: { $ref: '#/components/schemas/LostSales' }
+            incompleteDayCount: { type: integer }
+            dailyTotalStoreIds:
+              type: array
+              items: { $ref: '#/components/schemas/Id' }
+              description: The stores whose records without a time of day are left out.
 
     # Imports, ingest and data health
 

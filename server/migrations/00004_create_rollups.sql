@@ -52,6 +52,8 @@ CREATE TABLE intraday_metrics (
     PRIMARY KEY (store_id, local_date)
 );
 ALTER TABLE intraday_metrics ALTER hours SET STORAGE MAIN, ALTER quarter_hours SET STORAGE MAIN;
+CREATE INDEX intraday_metrics_traffic_idx ON intraday_metrics (store_id, local_date) WHERE last_traffic_at IS NOT NULL;
+CREATE INDEX intraday_metrics_receipt_idx ON intraday_metrics (store_id, local_date) WHERE last_receipt_at IS NOT NULL;
 
 -- +goose Down
 DROP TABLE intraday_metrics, area_metrics, store_metrics;

@@ -11,6 +11,7 @@ import (
 	"floorsight/server/internal/ingest"
 	"floorsight/server/internal/mail"
 	"floorsight/server/internal/media"
+	"floorsight/server/internal/metrics"
 	"floorsight/server/internal/ratelimit"
 	"floorsight/server/internal/realtime"
 	"floorsight/server/internal/receipt"
@@ -66,6 +67,8 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 
 	handlers.Events = &event.Service{DB: deps.db, Now: deps.Now}
 	handlers.Recommendations = &recommendation.Service{DB: deps.db, Now: deps.Now}
+
+	handlers.Metrics = &metrics.Service{DB: deps.db, Now: deps.Now}
 
 	return handlers, loops
 }

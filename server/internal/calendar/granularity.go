@@ -52,6 +52,9 @@ func (r Range) TrimToPeriods(granularity Granularity) Range {
 	}
 }
 
+// EmptyRange contains no date.
+var EmptyRange = Range{To: -1}
+
 // IsEmpty reports whether r contains no date.
 func (r Range) IsEmpty() bool {
 	return r.To < r.From

@@ -1,12 +1,16 @@
 package calendar
 
-import "time"
+import (
+	"fmt"
+	"time"
+)
 
 // The divisions of a wall-clock day.
 const (
-	HoursPerDay    = 24
-	MinutesPerHour = 60
-	MinutesPerDay  = HoursPerDay * MinutesPerHour
+	HoursPerDay           = 24
+	MinutesPerQuarterHour = 15
+	MinutesPerHour        = 60
+	MinutesPerDay         = HoursPerDay * MinutesPerHour
 )
 
 // LocalTime is a wall-clock minute of a date. A Minute of MinutesPerDay is the date's end.
@@ -23,4 +27,15 @@ func (t LocalTime) GetWallClock() time.Time {
 // Before reports whether t is earlier than other.
 func (t LocalTime) Before(other LocalTime) bool {
 	return t.Date < other.Date || t.Date == other.Date && t.Minute < other.Minute
+}
+
+// FormatClockTime returns t's time of day as HH:mm. The date's end is 24:00.
+func (t LocalTime) FormatClockTime() string {
+	return fmt.Sprintf("%02d:%02d", t.Minute/MinutesPerHour, t.Minute%MinutesPerHour)
+}
+
+// GetLocalTime returns the date and minute that clocks in z show at instant.
+func (z TimeZone) GetLocalTime(instant time.Time) LocalTime {
+	local := instant.In(z.location)
+	return LocalTime{Date: DateOf(local), Minute: local.Hour()*MinutesPerHour + local.Minute()}
 }

@@ -18,6 +18,7 @@ import (
 	"floorsight/server/internal/event"
 	"floorsight/server/internal/ingest"
 	"floorsight/server/internal/media"
+	"floorsight/server/internal/metrics"
 	"floorsight/server/internal/realtime"
 	"floorsight/server/internal/receipt"
 	"floorsight/server/internal/recommendation"
@@ -31,6 +32,7 @@ const corsMaxAgeSec = 3600
 type Handlers struct {
 	Accounts *account.Service
 	Stores   *retailstore.Service
+	Metrics  *metrics.Service
 	Media    *media.Service
 	Receipts *receipt.Service
 

@@ -3,6 +3,8 @@ package rollup
 import (
 	"encoding/binary"
 	"slices"
+
+	"floorsight/server/internal/calendar"
 )
 
 // Bucket holds the records of one quarter of an hour, or one hour, of a store-day.
@@ -18,6 +20,11 @@ type Bucket struct {
 	DwellMs          int64
 	Transactions     int64
 	SalesThousandths int64
+}
+
+// GetHour returns the wall-clock hour that contains b.
+func (b Bucket) GetHour() int {
+	return b.StartMinute / calendar.MinutesPerHour
 }
 
 // quarterHourKeySQL identifies a raw record's bucket within its local date.

@@ -13,6 +13,7 @@ import (
 
 	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/database"
+	"floorsight/server/internal/figure"
 )
 
 // StoreDate identifies a store-day.
@@ -51,6 +52,34 @@ func (d Day) HasDateOnlyReceipts(zone calendar.TimeZone) bool {
 	return d.HasReceipts() && d.startsAt(d.LastReceiptAt, zone)
 }
 
+// SumUntil returns the sums of the buckets that start before endMinute.
+func (d Day) SumUntil(endMinute int) figure.Sums {
+	var sums figure.Sums
+	for _, bucket := range d.Buckets {
+		if bucket.StartMinute >= endMinute {
+			continue
+		}
+		if bucket.HasTraffic {
+			sums.TrafficDayCount = 1
+		}
+		sums.Visitors += bucket.Visitors
+		sums.DwellVisitors += bucket.DwellVisitors
+		sums.DwellMs += bucket.DwellMs
+		sums.Transactions += bucket.Transactions
+		sums.SalesThousandths += bucket.SalesThousandths
+	}
+	sums.ReceiptDayCount = min(sums.Transactions, 1)
+	switch hasVisitors := sums.Visitors > 0; {
+	case hasVisitors && d.HasReceipts():
+		sums.CompleteVisitors = sums.Visitors
+		sums.CompleteTransactions = sums.Transactions
+		sums.CompleteSalesThousandths = sums.SalesThousandths
+	case hasVisitors || d.HasReceipts():
+		sums.IncompleteDayCount = 1
+	}
+	return sums
+}
+
 // startsAt reports whether instant is d's first, at which a record without a time is stored.
 func (d Day) startsAt(instant time.Time, zone calendar.TimeZone) bool {
 	return zone.GetDate(instant.Add(-time.Nanosecond)) < d.Date
@@ -59,12 +88,15 @@ func (d Day) startsAt(instant time.Time, zone calendar.TimeZone) bool {
 // ReadQuarterHours returns the store-days of keys in 15-minute buckets. A store-day without
 // data is absent, and the zero Day describes it correctly.
 func ReadQuarterHours(ctx context.Context, db *gorm.DB, keys []StoreDate) (map[StoreDate]Day, error) {
-	storeIDs, dates := unzipStoreDates(keys)
+	days := make(map[StoreDate]Day, len(keys))
+	if len(keys) == 0 {
+		return days, nil
+	}
+	storeIDs, dates := lo.UnzipBy2(lo.Uniq(keys), func(key StoreDate) (uuid.UUID, calendar.Date) { return key.StoreID, key.Date })
 	query := db.WithContext(ctx).Raw(`
 		SELECT store_id, local_date, last_traffic_at, last_receipt_at, quarter_hours
 		FROM unnest(?::uuid[], ?::date[]) AS request (store_id, local_date)
 		JOIN intraday_metrics USING (store_id, local_date)`, database.NewArray(storeIDs), database.NewArray(dates))
-	days := make(map[StoreDate]Day, len(keys))
 	return days, scanDays(query, func(day Day) {
 		day.Buckets = slices.Clone(day.Buckets)
 		days[day.StoreDate] = day
@@ -93,8 +125,4 @@ func scanDays(query *gorm.DB, visit func(Day)) error {
 		return fmt.Errorf("read intraday rollups: %w", err)
 	}
 	return nil
-}
-
-func unzipStoreDates(keys []StoreDate) ([]uuid.UUID, []calendar.Date) {
-	return lo.UnzipBy2(lo.Uniq(keys), func(key StoreDate) (uuid.UUID, calendar.Date) { return key.StoreID, key.Date })
 }

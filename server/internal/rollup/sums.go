@@ -3,6 +3,7 @@ package rollup
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -34,43 +35,61 @@ func SumStores(ctx context.Context, db *gorm.DB, requests []StoreRange) ([]figur
 // SumAreas returns the sums by area id for each of requests, in the same order. An area
 // without a record is absent, and ReceiptDayCount covers only the days on which it has one.
 func SumAreas(ctx context.Context, db *gorm.DB, requests []StoreRange) ([]map[uuid.UUID]figure.Sums, error) {
-	results := lo.Times(len(requests), func(int) map[uuid.UUID]figure.Sums { return map[uuid.UUID]figure.Sums{} })
+	return scanAreaSums(buildSumQuery(db.WithContext(ctx), areaTable, "request_index, area_id", requests), len(requests))
+}
+
+// DayPart selects a store-day from its start until End.
+type DayPart struct {
+	StoreID uuid.UUID
+	End     calendar.LocalTime
+}
+
+// GetStoreDate returns the store-day of p.
+func (p DayPart) GetStoreDate() StoreDate {
+	return StoreDate{StoreID: p.StoreID, Date: p.End.Date}
+}
+
+// SumAreaDayParts is SumAreas for parts of days. It reads raw records, because areas have no
+// intraday rollup.
+func SumAreaDayParts(ctx context.Context, db *gorm.DB, requests []DayPart) ([]map[uuid.UUID]figure.Sums, error) {
+	storeIDs, dates, localEnds, lowerBounds, upperBounds := lo.UnzipBy5(requests,
+		func(request DayPart) (uuid.UUID, calendar.Date, time.Time, time.Time, time.Time) {
+			lowerBound, upperBound := calendar.Day.GetPeriod(request.End.Date).GetInstantBounds()
+			return request.StoreID, request.End.Date, request.End.GetWallClock(), lowerBound, upperBound
+		})
+	return scanAreaSums(db.WithContext(ctx).Raw(`
+		SELECT ordinality - 1, area_id, `+daySumsSQL+`
+		FROM unnest(?::uuid[], ?::date[], ?::timestamp[], ?::timestamptz[], ?::timestamptz[])
+			WITH ORDINALITY AS request (store_id, local_date, local_end, lower_bound, upper_bound),
+		LATERAL (
+			SELECT count(last_receipt_at) > 0 AS has_receipts FROM intraday_metrics
+			WHERE store_id = request.store_id AND local_date = request.local_date
+		) AS store_day,
+		LATERAL (
+			SELECT area_id, bool_or(is_traffic) AS has_traffic, `+quantityAggregatesSQL+` FROM metric_records
+			WHERE store_id = request.store_id AND recorded_at >= lower_bound AND recorded_at < upper_bound
+				AND local_time >= local_date AND local_time < local_end AND area_id IS NOT NULL
+			GROUP BY area_id
+		) AS area_day`,
+		database.NewArray(storeIDs), database.NewArray(dates), database.NewArray(localEnds),
+		database.NewArray(lowerBounds), database.NewArray(upperBounds)), len(requests))
+}
+
+func scanAreaSums(query *gorm.DB, requestCount int) ([]map[uuid.UUID]figure.Sums, error) {
+	results := lo.Times(requestCount, func(int) map[uuid.UUID]figure.Sums { return map[uuid.UUID]figure.Sums{} })
 	var index int
 	var areaID uuid.UUID
 	var sums figure.Sums
-	query := buildSumQuery(db.WithContext(ctx), areaTable, "request_index, area_id", requests)
 	if err := database.ScanRows(query, listScanTargets(&sums, &index, &areaID), func() { results[index][areaID] = sums }); err != nil {
-		return nil, fmt.Errorf("sum area rollups: %w", err)
+		return nil, fmt.Errorf("sum areas: %w", err)
 	}
 	return results, nil
 }
 
 func buildSumQuery(db *gorm.DB, table, keyColumns string, requests []StoreRange) *gorm.DB {
-	var indexes []int
-	var storeIDs []uuid.UUID
-	var granularities []string
-	var firstDates, lastDates []calendar.Date
+	var scans rangeScans
 	for index, request := range requests {
-		for _, span := range splitIntoSpans(request.Dates, storedGranularities) {
-			indexes = append(indexes, index)
-			storeIDs = append(storeIDs, request.StoreID)
-			granularities = append(granularities, string(span.granularity))
-			firstDates = append(firstDates, span.dates.From)
-			lastDates = append(lastDates, span.dates.To)
-		}
+		scans.addSpans(index, request.StoreID, splitIntoSpans(request.Dates, storedGranularities))
 	}
-	// OFFSET 0 keeps one index range scan per span; the planner would otherwise hash the whole table.
-	return db.Raw(`
-		SELECT `+keyColumns+`, `+sumAggregatesSQL+`
-		FROM unnest(?::integer[], ?::uuid[], ?::text[]::granularity[], ?::date[], ?::date[])
-			AS span (request_index, store_id, granularity, first_date, last_date),
-		LATERAL (
-			SELECT * FROM `+table+`
-			WHERE store_id = span.store_id AND granularity = span.granularity
-				AND start_date BETWEEN first_date AND last_date
-			OFFSET 0
-		) AS periods
-		GROUP BY `+keyColumns,
-		database.NewArray(indexes), database.NewArray(storeIDs), database.NewArray(granularities),
-		database.NewArray(firstDates), database.NewArray(lastDates))
+	return scans.buildQuery(db, table, keyColumns, sumAggregatesSQL)
 }

@@ -1,0 +1,43 @@
+package metrics
+
+import (
+	"time"
+
+	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/figure"
+)
+
+// Cutoffs holds the exclusive ends of a store's comparison totals, which make them cover as
+// much of the comparison period as the running period has data for.
+type Cutoffs struct {
+	Traffic  calendar.LocalTime
+	Receipts calendar.LocalTime
+}
+
+// FindCutoff returns the end of the 15-minute bucket of lastRecordAt, or of now when
+// lastRecordAt is zero.
+func FindCutoff(zone calendar.TimeZone, lastRecordAt, now time.Time) calendar.LocalTime {
+	const step = calendar.MinutesPerQuarterHour
+	cutoff := zone.GetLocalTime(now)
+	if !lastRecordAt.IsZero() {
+		cutoff = zone.GetLocalTime(lastRecordAt)
+		cutoff.Minute++
+	}
+	cutoff.Minute = (cutoff.Minute + step - 1) / step * step
+	return cutoff
+}
+
+// mergeSums takes each field from the sums until its own cutoff. Conversion needs both kinds
+// of record, so it uses the earlier cutoff.
+func (c Cutoffs) mergeSums(sumUntil func(calendar.LocalTime) figure.Sums) figure.Sums {
+	traffic, receipts := sumUntil(c.Traffic), sumUntil(c.Receipts)
+	merged := receipts
+	if c.Traffic.Before(c.Receipts) {
+		merged = traffic
+	}
+	merged.TrafficDayCount, merged.Visitors = traffic.TrafficDayCount, traffic.Visitors
+	merged.DwellVisitors, merged.DwellMs = traffic.DwellVisitors, traffic.DwellMs
+	merged.ReceiptDayCount, merged.Transactions = receipts.ReceiptDayCount, receipts.Transactions
+	merged.SalesThousandths = receipts.SalesThousandths
+	return merged
+}
