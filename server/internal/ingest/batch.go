@@ -96,7 +96,7 @@ func validateRows(ctx context.Context, tx *gorm.DB, store retailstore.Store, kin
 		records, rowErrors := validateTraffic(rules, rows)
 		return records, newResult(len(rows), rowErrors), nil
 	}
-	posRows := lo.Map(rows, func(source *row, _ int) *posRow { return parsePOSRow(rules, source) })
+	posRows := parsePOSRows(rules, rows)
 	storedReceiptNos, err := findStoredReceiptNos(tx, store.ID, posRows)
 	if err != nil {
 		return nil, Result{}, err

@@ -33,6 +33,10 @@ type receiptKey struct {
 	register  string
 }
 
+func parsePOSRows(rules storeRules, rows []*row) []*posRow {
+	return lo.Map(rows, func(source *row, _ int) *posRow { return parsePOSRow(rules, source) })
+}
+
 func parsePOSRow(rules storeRules, source *row) *posRow {
 	parser := newRowParser(rules, source)
 	parser.requireValue("receiptNo", source.ReceiptNo)

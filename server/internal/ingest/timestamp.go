@@ -13,7 +13,7 @@ const (
 
 // timestampPattern captures the date, hh:mm, seconds, fraction, Z, offset hours and offset minutes.
 var timestampPattern = regexp.MustCompile(
-	`^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)([.,]\d{1,9})?)?(?:(Z)|([+-](?:0\d|1[0-4]))(?::?([0-5]\d))?)?)?$`)
+	`^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)([.,]\d+)?)?(?:(Z)|([+-](?:0\d|1[0-4]))(?::?([0-5]\d))?)?)?$`)
 
 // timestamp is a parsed ISO 8601 value.
 type timestamp struct {
