@@ -496,6 +496,26 @@ paths:
               schema: { $ref: '#/components/schemas/PeakHours' }
         default: { $ref: '#/components/responses/Error' }
 
+  /forecast:
+    get:
+      operationId: getForecast
+      summary: Forecast daily traffic for 14 days
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - name: from
+          in: query
+          description: |
+            The first forecast day; only earlier days that have ended are used. Defaults to
+            the earliest tomorrow among the stores.
+          schema: { $ref: '#/components/schemas/Date' }
+      responses:
+        '200':
+          description: The forecast.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Forecast' }
+        default: { $ref: '#/components/responses/Error' }
+
   # Imports, ingest and data health
 
   /imports:
@@ -1829,6 +1849,68 @@ components:
               type: array
               items: { $ref: '#/components/schemas/Id' }
               description: The stores whose records without a time of day are left out.
+
+    Forecast:
+      type: object
+      description: |
+        The figures cover the stores that have enough history. When none has, `status` is
+        `insufficientHistory`, and `points` and `actuals` are empty.
+      required:
+        - status
+        - requiredHistoryDayCount
+        - storeCount
+        - excludedStores
+        - points
+        - actuals
+        - recentErrorPercent
+      properties:
+        status: { type: string, enum: [ready, insufficientHistory] }
+        requiredHistoryDayCount:
+          type: integer
+          description: The days that a store needs within the 13 weeks before `from`.
+        storeCount: { type: integer, description: The stores that are covered. }
+        excludedStores:
+          type: array
+          items: { $ref: '#/components/schemas/ForecastExcludedStore' }
+        points:
+          type: array
+          items: { $ref: '#/components/schemas/ForecastPoint' }
+        actuals:
+          type: array
+          description: The last 28 days before `from` that have ended in every store.
+          items: { $ref: '#/components/schemas/ForecastActual' }
+        recentErrorPercent:
+          type: number
+          format: double
+          nullable: true
+          description: |
+            Sum of absolute daily errors ÷ sum of actuals × 100, for forecasts from each of
+            the 12 weeks before `from`.
+    ForecastPoint:
+      type: object
+      description: A day's predicted visitors, with an 80% band.
+      required: [date, value, lowerBound, upperBound]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        value: { type: integer, format: int64 }
+        lowerBound: { type: integer, format: int64 }
+        upperBound: { type: integer, format: int64 }
+    ForecastActual:
+      type: object
+      required: [date, value, missingStoreCount]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        value: { type: integer, format: int64, nullable: true }
+        missingStoreCount:
+          type: integer
+          description: The covered stores that were open and have no data.
+    ForecastExcludedStore:
+      type: object
+      required: [storeId, name, historyDayCount]
+      properties:
+        storeId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        historyDayCount: { type: integer }
 
     # Imports, ingest and data health
 

@@ -7,6 +7,7 @@ import (
 	"floorsight/server/internal/account"
 	"floorsight/server/internal/apikey"
 	"floorsight/server/internal/event"
+	"floorsight/server/internal/forecast"
 	"floorsight/server/internal/httpapi"
 	"floorsight/server/internal/ingest"
 	"floorsight/server/internal/mail"
@@ -64,6 +65,7 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 	loops = append(loops, handlers.Realtime.Run, handlers.Ingest.RunRequeueLoop)
 
 	handlers.Receipts = &receipt.Service{DB: deps.db}
+	handlers.Forecasts = &forecast.Service{DB: deps.db, Now: deps.Now}
 
 	handlers.Events = &event.Service{DB: deps.db, Now: deps.Now}
 	handlers.Recommendations = &recommendation.Service{DB: deps.db, Now: deps.Now}

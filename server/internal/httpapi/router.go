@@ -16,6 +16,7 @@ import (
 	"floorsight/server/internal/apikey"
 	"floorsight/server/internal/config"
 	"floorsight/server/internal/event"
+	"floorsight/server/internal/forecast"
 	"floorsight/server/internal/ingest"
 	"floorsight/server/internal/media"
 	"floorsight/server/internal/metrics"
@@ -42,6 +43,7 @@ type Handlers struct {
 
 	Events          *event.Service
 	Recommendations *recommendation.Service
+	Forecasts       *forecast.Service
 
 	// CheckReadiness returns an error unless PostgreSQL and Redis answer.
 	CheckReadiness func(context.Context) error
