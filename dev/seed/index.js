@@ -1,4 +1,5 @@
 const { seedAreas } = require('./seedAreas');
+const { seedEvents } = require('./seedEvents');
 const { seedOrganisation } = require('./seedOrganisation');
 const { seedOlderRecords, seedRecentRecords } = require('./seedRecords');
 const { seedStores } = require('./seedStores');
@@ -7,6 +8,7 @@ const { seedStores } = require('./seedStores');
 const SEED_STEPS = [
   seedAreas,
   seedRecentRecords,
+  seedEvents,
   // This step takes longest, so it stays last.
   seedOlderRecords,
 ];

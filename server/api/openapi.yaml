@@ -982,9 +982,99 @@ paths:
       responses:
         '204': { description: The event is deleted. }
         default: { $ref: '#/components/responses/Error' }
+  /events/{id}/effect:
+    get:
+      operationId: getEventEffect
+      summary: Compare an event's traffic and sales with the 4-week baseline
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/Currency'
+      responses:
+        '200':
+          description: The effect on the member's stores.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EventEffect' }
+        default: { $ref: '#/components/responses/Error' }
+  /events/{id}/control-effect:
+    get:
+      operationId: getControlEffect
+      summary: Get the lift of the member's other stores over an event's hours
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/Currency'
+      responses:
+        '200':
+          description: The lift of the stores outside the event.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ControlEffect' }
+        default: { $ref: '#/components/responses/Error' }
+  /event-lifts:
+    get:
+      operationId: listEventLifts
+      summary: Get the lifts of several events
+      parameters:
+        - name: eventIds
+          in: query
+          required: true
+          explode: false
+          schema:
+            type: array
+            maxItems: 20
+            items: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200':
+          description: The lifts, without events that the member may not see.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/EventLift' }
+        default: { $ref: '#/components/responses/Error' }
+  /event-markers:
+    get:
+      operationId: listEventMarkers
+      summary: List the events that overlap a store selection and range
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The events, latest start first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/EventMarker' }
+        default: { $ref: '#/components/responses/Error' }
 
   # Recommendations
 
+  /recommendations:
+    get:
+      operationId: listRecommendations
+      summary: Evaluate the enabled rules for a store selection and range
+      parameters:
+        - $ref: '#/components/parameters/StoreIds'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+      responses:
+        '200':
+          description: The recommendations.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RecommendationList' }
+        default: { $ref: '#/components/responses/Error' }
   /rules:
     get:
       operationId: listRules
@@ -2219,9 +2309,198 @@ components:
         canEdit:
           type: boolean
           description: Whether the member may update and delete the event.
+    EventMarker:
+      type: object
+      description: '`from` and `to` are the first and last date in the time zone of the event.'
+      required: [id, name, type, from, to]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        type: { $ref: '#/components/schemas/EventType' }
+        from: { $ref: '#/components/schemas/Date' }
+        to: { $ref: '#/components/schemas/Date' }
+    EventLift:
+      type: object
+      required: [eventId, trafficLiftPercent, salesLiftPercent]
+      properties:
+        eventId: { $ref: '#/components/schemas/Id' }
+        trafficLiftPercent: { type: number, format: double, nullable: true }
+        salesLiftPercent: { type: number, format: double, nullable: true }
+    Effect:
+      type: object
+      description: The figures are null when no store-day has both data and a baseline day.
+      required:
+        [
+          actual,
+          baseline,
+          difference,
+          liftPercent,
+          baselineWeekCount,
+          noDataDayCount,
+          noHistoryDayCount,
+          dailyTotalDayCount,
+        ]
+      properties:
+        actual: { type: number, format: double, nullable: true }
+        baseline: { type: number, format: double, nullable: true }
+        difference: { type: number, format: double, nullable: true }
+        liftPercent: { type: number, format: double, nullable: true }
+        baselineWeekCount:
+          type: integer
+          description: How many of the 4 weeks contribute a day to the baseline.
+        noDataDayCount:
+          type: integer
+          description: Store-days of the event that are left out because they have no data.
+        noHistoryDayCount:
+          type: integer
+          description: Store-days that are left out because they have no baseline day.
+        dailyTotalDayCount:
+          type: integer
+          description: |
+            Store-days that are left out because the event covers a part of them and the
+            data has only daily totals.
+    EffectPoint:
+      type: object
+      required: [date, actual, baseline, liftPercent]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        hour:
+          type: integer
+          description: |
+            In the time zone of the event. Absent when the points are whole days: for an
+            event over 4 days, or with daily totals.
+        actual: { type: number, format: double, nullable: true }
+        baseline: { type: number, format: double, nullable: true }
+        liftPercent: { type: number, format: double, nullable: true }
+    StoreEffect:
+      type: object
+      required: [storeId, name, currency, traffic, sales]
+      properties:
+        storeId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        currency: { type: string }
+        traffic: { $ref: '#/components/schemas/Effect' }
+        sales: { $ref: '#/components/schemas/Effect' }
+    EventEffect:
+      allOf:
+        - $ref: '#/components/schemas/CurrencySelection'
+        - type: object
+          required:
+            [
+              event,
+              traffic,
+              sales,
+              trafficPoints,
+              salesPoints,
+              stores,
+              baselineEvents,
+            ]
+          properties:
+            event: { $ref: '#/components/schemas/Event' }
+            traffic: { $ref: '#/components/schemas/Effect' }
+            sales: { $ref: '#/components/schemas/Effect' }
+            trafficPoints:
+              type: array
+              items: { $ref: '#/components/schemas/EffectPoint' }
+            salesPoints:
+              type: array
+              items: { $ref: '#/components/schemas/EffectPoint' }
+            stores:
+              type: array
+              items: { $ref: '#/components/schemas/StoreEffect' }
+            baselineEvents:
+              type: array
+              description: Other events of the same stores that touch a baseline day.
+              items: { $ref: '#/components/schemas/EventMarker' }
+    ControlLift:
+      type: object
+      required: [liftPercent, differencePoints]
+      properties:
+        liftPercent: { type: number, format: double, nullable: true }
+        differencePoints:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: 'The lift of the event minus `liftPercent`.',
+          }
+    ControlEffect:
+      type: object
+      required: [storeCount, traffic, sales]
+      properties:
+        storeCount: { type: integer }
+        traffic: { $ref: '#/components/schemas/ControlLift' }
+        sales: { $ref: '#/components/schemas/ControlLift' }
 
     # Recommendations
 
+    RecommendationParams:
+      type: object
+      description: |
+        The numbers behind a recommendation; one without data is absent.
+
+        - `highTrafficLowConversion`: `gapPoints`, `conversion`, `storeConversion`, `traffic`,
+          `trafficChangePercent`, `medianTraffic`, `transactions`.
+        - `dwellDrop`: `dropPercent`, `avgDwellSec`, `priorAvgDwellSec`, `traffic`,
+          `trafficChangePercent`, `conversion`.
+        - `eventLift`: `liftPercent`, `actual`, `baseline` and `baselineWeekCount` for the
+          `metric` with the larger lift; `traffic`, `trafficChangePercent`,
+          `salesLiftPercent`, `extraSales`.
+      properties:
+        actual: { type: number, format: double }
+        avgDwellSec: { type: number, format: double }
+        baseline: { type: number, format: double }
+        baselineWeekCount: { type: integer }
+        conversion: { type: number, format: double }
+        dropPercent: { type: number, format: double }
+        extraSales: { type: number, format: double }
+        gapPoints: { type: number, format: double }
+        liftPercent: { type: number, format: double }
+        medianTraffic: { type: number, format: double }
+        priorAvgDwellSec: { type: number, format: double }
+        salesLiftPercent: { type: number, format: double }
+        storeConversion: { type: number, format: double }
+        traffic: { type: number, format: double }
+        trafficChangePercent: { type: number, format: double }
+        transactions: { type: number, format: double }
+    Recommendation:
+      type: object
+      required: [kind, storeId, storeName, currency, threshold, params]
+      properties:
+        kind: { $ref: '#/components/schemas/RuleKind' }
+        storeId: { $ref: '#/components/schemas/Id' }
+        storeName: { type: string }
+        currency: { type: string }
+        areaId: { $ref: '#/components/schemas/Id' }
+        areaName: { type: string }
+        eventId: { $ref: '#/components/schemas/Id' }
+        eventName: { type: string }
+        metric: { type: string, enum: [traffic, sales] }
+        threshold: { type: number, format: double }
+        params: { $ref: '#/components/schemas/RecommendationParams' }
+    RecommendationList:
+      type: object
+      required:
+        [
+          items,
+          totalCount,
+          requiredDayCount,
+          evaluatedStoreCount,
+          skippedStoreCount,
+        ]
+      properties:
+        items:
+          type: array
+          description: The largest gap, drop or lift first; at most 500 of each kind.
+          items: { $ref: '#/components/schemas/Recommendation' }
+        totalCount: { type: integer }
+        requiredDayCount:
+          type: integer
+          description: The days with traffic that a store needs in the range.
+        evaluatedStoreCount: { type: integer }
+        skippedStoreCount:
+          type: integer
+          description: The selected stores with fewer than `requiredDayCount` such days.
     RuleKind:
       type: string
       enum: [highTrafficLowConversion, dwellDrop, eventLift]

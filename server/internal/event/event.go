@@ -7,11 +7,13 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/database"
+	"floorsight/server/internal/retailstore"
 )
 
 // Status is an event's position relative to the current time.
@@ -57,6 +59,12 @@ func (e Event) GetStatus(now time.Time) Status {
 // GetDates returns the dates that the event touches in timeZone.
 func (e Event) GetDates(timeZone calendar.TimeZone) calendar.Range {
 	return calendar.Range{From: timeZone.GetDate(e.StartsAt), To: timeZone.GetDate(e.EndsAt.Add(-time.Nanosecond))}
+}
+
+// filterStores returns those of stores that belong to the event.
+func (e Event) filterStores(stores []retailstore.Store) []retailstore.Store {
+	storeIDs := lo.Keyify(e.StoreIDs)
+	return lo.Filter(stores, func(store retailstore.Store, _ int) bool { return lo.HasKey(storeIDs, store.ID) })
 }
 
 // selectEvents returns a query for the events that have a store in scope.

@@ -92,7 +92,7 @@ func ReadQuarterHours(ctx context.Context, db *gorm.DB, keys []StoreDate) (map[S
 	if len(keys) == 0 {
 		return days, nil
 	}
-	storeIDs, dates := lo.UnzipBy2(lo.Uniq(keys), func(key StoreDate) (uuid.UUID, calendar.Date) { return key.StoreID, key.Date })
+	storeIDs, dates := unzipStoreDates(keys)
 	query := db.WithContext(ctx).Raw(`
 		SELECT store_id, local_date, last_traffic_at, last_receipt_at, quarter_hours
 		FROM unnest(?::uuid[], ?::date[]) AS request (store_id, local_date)
@@ -125,4 +125,8 @@ func scanDays(query *gorm.DB, visit func(Day)) error {
 		return fmt.Errorf("read intraday rollups: %w", err)
 	}
 	return nil
+}
+
+func unzipStoreDates(keys []StoreDate) ([]uuid.UUID, []calendar.Date) {
+	return lo.UnzipBy2(lo.Uniq(keys), func(key StoreDate) (uuid.UUID, calendar.Date) { return key.StoreID, key.Date })
 }
