@@ -14,10 +14,10 @@ func (z TimeZone) GetHour(instant time.Time) Hour {
 	return Hour{Hour: instant.UTC().Add(offset).Hour(), UTCOffsetMinutes: int(offset.Minutes())}
 }
 
-// ListHours returns the 23, 24 or 25 hours of date in z, in order.
+// ListHours returns the hours of date in z, in order. A DST change removes or repeats one.
 func (z TimeZone) ListHours(date Date) []Hour {
-	// The smallest DST change, on Lord Howe Island, is 30 minutes.
-	const step = 30 * time.Minute
+	// Some zones change their offset within an hour, such as Pacific/Chatham at 02:45.
+	const step = MinutesPerQuarterHour * time.Minute
 	hours := make([]Hour, 0, HoursPerDay)
 	end := z.GetInstant(date.AddDays(1).Time())
 	for instant := z.GetInstant(date.Time()); instant.Before(end); instant = instant.Add(step) {

@@ -36,14 +36,16 @@ func buildHourlyPoints(store retailstore.Store, date calendar.Date, current, pri
 	isToday, runningHour := store.TimeZone.GetDate(now) == date, store.TimeZone.GetHour(now)
 	hours := store.TimeZone.ListHours(date)
 	points := make([]HourlyPoint, len(hours))
+	lastComparedHour := -1
 	for index, hour := range hours {
 		points[index] = HourlyPoint{
 			Hour:      hour.Hour,
 			Visitors:  sumVisitors(current, hour.Hour, &hour.UTCOffsetMinutes),
 			IsRunning: isToday && hour == runningHour,
 		}
-		if isRepeated := index > 0 && hours[index-1].Hour == hour.Hour; !isRepeated {
+		if hour.Hour > lastComparedHour {
 			points[index].PriorVisitors = sumVisitors(prior, hour.Hour, nil)
+			lastComparedHour = hour.Hour
 		}
 	}
 
