@@ -1,0 +1,88 @@
+import { createHttpClient } from './httpClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/**
+ * Returns the API client. It has one function per operation, named by its `operationId`,
+ * which takes the path, query and body fields as one object.
+ */
+export function createApiClient(baseURL) {
+  let token = null;
+  let language = 'en';
+  const getHeaders = () => ({
+    'Accept-Language': language,
+    ...(token && { Authorization: `Bearer ${token}` }),
+  });
+  const http = createHttpClient(baseURL, getHeaders);
+
+  return {
+    baseURL,
+    getHeaders,
+    setToken(newToken) {
+      token = newToken;
+    },
+    setLanguage(newLanguage) {
+      language = newLanguage;
+    },
+
+    // Accounts
+
+    /** @returns {Promise<Schemas['OrganisationLookup']>} */
+    lookUpOrganisation: body => http.post('/auth/lookup', body),
+    /** @returns {Promise<Schemas['Session']>} */
+    createOrganisation: body => http.post('/orgs', body),
+    /** @returns {Promise<Schemas['Session']>} */
+    signIn: body => http.post('/auth/login', body),
+    signOut: () => http.post('/auth/logout'),
+    /** @returns {Promise<Schemas['Account']>} */
+    getAccount: () => http.get('/me'),
+
+    // Members
+
+    // Stores
+
+    /** @returns {Promise<{items: Schemas['Store'][]}>} */
+    getStoreDirectory: () => http.get('/store-directory'),
+    /** @returns {Promise<Schemas['Store']>} */
+    createStore: body => http.post('/stores', body),
+    /** @returns {Promise<Schemas['Store']>} */
+    updateStore: ({ id, ...body }) => http.put(`/stores/${id}`, body),
+    deleteStore: ({ id }) => http.delete(`/stores/${id}`),
+
+    // Store groups
+
+    /** @returns {Promise<{items: Schemas['StoreGroup'][]}>} */
+    listStoreGroups: () => http.get('/store-groups'),
+    /** @returns {Promise<Schemas['StoreGroup']>} */
+    createStoreGroup: body => http.post('/store-groups', body),
+    /** @returns {Promise<Schemas['StoreGroup']>} */
+    updateStoreGroup: ({ id, ...body }) =>
+      http.put(`/store-groups/${id}`, body),
+    deleteStoreGroup: ({ id }) => http.delete(`/store-groups/${id}`),
+
+    // Areas
+
+    // Metrics
+
+    /** @returns {Promise<Schemas['StoreList']>} */
+    listStores: params => http.get('/stores', params),
+    /** @returns {Promise<Schemas['Dashboard']>} */
+    getDashboard: ({ id, ...params }) =>
+      http.get(`/stores/${id}/dashboard`, params),
+    listIncompleteDays: params => http.get('/incomplete-days', params),
+
+    // Ranking, peak hours and forecast
+
+    // Imports
+
+    // API keys and data health
+
+    // Transactions
+
+    // Files and clips
+
+    // Events
+
+    // Recommendations
+  };
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { colors } from '@/theme';
+import Text from '../Text/Text';
+import styles from './styles';
+
+/** The first two letters of `email`. `foreground` and `background` are keys of `colors`. */
+export default function Avatar({
+  email,
+  size = 36,
+  foreground = 'onNavy',
+  background = 'navy',
+}) {
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        { width: size, height: size, backgroundColor: colors[background] },
+      ]}
+    >
+      <Text
+        variant="small"
+        weight="semiBold"
+        color={foreground}
+        allowFontScaling={false}
+      >
+        {email.slice(0, 2).toUpperCase()}
+      </Text>
+    </View>
+  );
+}

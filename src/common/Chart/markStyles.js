@@ -1,0 +1,24 @@
+import { colors } from '@/theme';
+
+/** The SVG attributes of each kind of series, for charts, legends and tooltips. */
+export const MARK_STYLES = {
+  line: {
+    fill: 'none',
+    stroke: colors.brand,
+    strokeWidth: 2.5,
+    strokeLinecap: 'round',
+  },
+  comparisonLine: {
+    fill: 'none',
+    stroke: colors.comparison,
+    strokeWidth: 1.5,
+    strokeDasharray: '5 4',
+  },
+  bar: { fill: colors.brand },
+  partialBar: { fill: colors.brandPartial, stroke: colors.brand },
+  comparisonBar: {
+    fill: colors.comparisonFill,
+    stroke: colors.comparison,
+    strokeDasharray: '3 2',
+  },
+};

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { isRangeTooLong, resolveRange } from '@/utils/dateRanges';
+import { countDays, getStartOf } from '@/utils/dates';
+import Button from '../Button/Button';
+import Dialog from '../Dialog/Dialog';
+import Note from '../Note/Note';
+import { Column } from '../Stack/Stack';
+import Text from '../Text/Text';
+import PresetList from './PresetList';
+import RangeCalendar from './RangeCalendar';
+import RangeFields from './RangeFields';
+import styles from './styles';
+
+/**
+ * Picks a range: `value` is `{preset}` or `{from, to}`, and `today` is the stores' date.
+ * `describeRange({from, to})` can add a line below the day count.
+ */
+export default function DateRangeDialog({
+  value,
+  today,
+  describeRange,
+  onChange,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const { isWide, pagePadding } = useBreakpoint();
+  const [draft, setDraft] = useState(value);
+  const range = resolveRange(draft, today);
+  const [lastVisibleMonth, setLastVisibleMonth] = useState(
+    getStartOf(range.to, 'month'),
+  );
+  const [isChoosingEnd, setIsChoosingEnd] = useState(false);
+  const isTooLong = isRangeTooLong(range);
+
+  function replaceDraft(newDraft) {
+    setDraft(newDraft);
+    setIsChoosingEnd(false);
+    setLastVisibleMonth(getStartOf(resolveRange(newDraft, today).to, 'month'));
+  }
+
+  function selectDate(date) {
+    const [from, to] = [isChoosingEnd ? range.from : date, date].sort();
+    setDraft({ from, to });
+    setIsChoosingEnd(!isChoosingEnd);
+  }
+
+  function applyDraft() {
+    onClose();
+    onChange(draft);
+  }
+
+  const footer = (
+    <>
+      <Column fill>
+        {isTooLong ? (
+          <Note tone="negative">{t('errors.rangeTooLong')}</Note>
+        ) : (
+          <Text variant="small" weight="semiBold">
+            {t('dateRange.dayCount', { count: countDays(range) })}
+          </Text>
+        )}
+        {describeRange && (
+          <Text variant="caption" color="textMuted">
+            {describeRange(range)}
+          </Text>
+        )}
+      </Column>
+      <Button
+        variant="secondary"
+        label={t('actions.cancel')}
+        onPress={onClose}
+      />
+      <Button
+        label={t('actions.apply')}
+        disabled={isTooLong}
+        onPress={applyDraft}
+      />
+    </>
+  );
+
+  return (
+    <Dialog
+      isFlush
+      title={t('dateRange.title')}
+      width={isWide ? 908 : 560}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ScrollView contentContainerStyle={isWide && styles.wideBody}>
+        <PresetList
+          preset={draft.preset}
+          onSelect={preset => replaceDraft(preset ? { preset } : range)}
+        />
+        <Column
+          fill={isWide}
+          gap="sm"
+          style={[styles.editor, { paddingHorizontal: pagePadding }]}
+        >
+          <RangeFields range={range} today={today} onChange={replaceDraft} />
+          <RangeCalendar
+            range={range}
+            today={today}
+            lastMonth={lastVisibleMonth}
+            monthCount={isWide ? 2 : 1}
+            onMonthChange={setLastVisibleMonth}
+            onSelect={selectDate}
+          />
+        </Column>
+      </ScrollView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { sizes } from '@/theme';
+import { IconButton } from '../Button/Button';
+import Overlay from '../Overlay/Overlay';
+import { Column, Row } from '../Stack/Stack';
+import Text from '../Text/Text';
+import styles from './styles';
+
+/**
+ * The details of a selected item, for `Page`'s `panel`: beside the content on a wide window,
+ * over it on a narrower one, and a bottom sheet on a phone.
+ */
+export default function DetailPanel({
+  title,
+  subtitle,
+  badge,
+  actions,
+  width = sizes.detailPanel,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { isPhone, isWide, pagePadding } = useBreakpoint();
+
+  const content = (
+    <>
+      <Row style={[styles.header, { padding: pagePadding }]}>
+        <Column fill>
+          <Row wrap style={styles.titleRow}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {badge}
+          </Row>
+          {subtitle ? (
+            <Text variant="small" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {actions}
+        {!isWide && (
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('actions.close')}
+            onPress={onClose}
+          />
+        )}
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.body, { padding: pagePadding }]}
+      >
+        {children}
+      </ScrollView>
+    </>
+  );
+
+  return isWide ? (
+    <View
+      role="complementary"
+      aria-label={title}
+      style={[styles.sidePanel, { width }]}
+    >
+      {content}
+    </View>
+  ) : (
+    <Overlay
+      label={title}
+      placement={isPhone ? 'bottom' : 'right'}
+      width={width}
+      onClose={onClose}
+    >
+      {content}
+    </Overlay>
+  );
+}

@@ -1,0 +1,53 @@
+import isNil from 'lodash/isNil';
+import max from 'lodash/max';
+import { View } from 'react-native';
+import ChartFrame from '../Chart/ChartFrame';
+import LineSeries from '../Chart/LineSeries';
+import styles from './styles';
+
+const MIN_LABEL_SPACING = 72;
+
+/** A line over a dashed comparison line. It also takes `ChartFrame`'s props. */
+export default function TrendChart({
+  values,
+  comparisonValues = [],
+  ...frameProps
+}) {
+  function renderCursor({ getX, getY, top, bottom }, index) {
+    const left = getX(index);
+    const renderDot = (value, style) =>
+      !isNil(value) && (
+        <View style={[styles.dot, style, { left, top: getY(value) }]} />
+      );
+    return (
+      <>
+        <View
+          style={[styles.cursorLine, { left, top, height: bottom - top }]}
+        />
+        {renderDot(comparisonValues[index], styles.comparisonDot)}
+        {renderDot(values[index], styles.currentDot)}
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame
+      minLabelSpacing={MIN_LABEL_SPACING}
+      {...frameProps}
+      pointCount={values.length}
+      maxValue={max([0, ...values, ...comparisonValues])}
+      renderCursor={renderCursor}
+      renderMarks={({ getX, getY }) => (
+        <>
+          <LineSeries
+            mark="comparisonLine"
+            values={comparisonValues}
+            getX={getX}
+            getY={getY}
+          />
+          <LineSeries values={values} getX={getX} getY={getY} />
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+const MINUTE_MS = 60000;
+
+/** Returns the current time in milliseconds, updated at the start of each minute. */
+export function useNow() {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setNow(Date.now()),
+      MINUTE_MS - (now % MINUTE_MS),
+    );
+    return () => clearTimeout(timer);
+  }, [now]);
+  return now;
+}

@@ -1,0 +1,13 @@
+import merge from 'lodash/merge';
+
+export default merge(
+  {},
+  require('./account.json'),
+  require('./common.json'),
+  require('./currencies.json'),
+  require('./dateRange.json'),
+  require('./signIn.json'),
+  require('./storeGroups.json'),
+  require('./stores.json'),
+  require('./storeSetup.json'),
+);

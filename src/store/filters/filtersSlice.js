@@ -1,0 +1,32 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const initialState = {
+  /** The id of a store or of a store group; null selects all stores. */
+  selectionId: null,
+  /** `{preset}`, which follows the current date, or a fixed `{from, to}`. */
+  range: { preset: 'last28Days' },
+  /** Null lets the server choose among the selection's currencies. */
+  currency: null,
+};
+
+/** The filters that persist across the segments and tabs. */
+export const filtersSlice = createSlice({
+  name: 'filters',
+  initialState,
+  reducers: {
+    filtersChanged: (state, { payload }) => ({ ...state, ...payload }),
+    selectionChanged: (state, { payload: selectionId }) => ({
+      ...state,
+      selectionId,
+      currency: null,
+    }),
+    filtersReset: () => initialState,
+  },
+  selectors: {
+    selectFilters: state => state,
+  },
+});
+
+export const { filtersChanged, filtersReset, selectionChanged } =
+  filtersSlice.actions;
+export const { selectFilters } = filtersSlice.selectors;

@@ -1,0 +1,17 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const networkSlice = createSlice({
+  name: 'network',
+  initialState: { isOffline: false },
+  reducers: {
+    connectionChanged(state, { payload }) {
+      state.isOffline = payload.isOffline;
+    },
+  },
+  selectors: {
+    selectIsOffline: state => state.isOffline,
+  },
+});
+
+export const { connectionChanged } = networkSlice.actions;
+export const { selectIsOffline } = networkSlice.selectors;
