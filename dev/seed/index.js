@@ -2,11 +2,13 @@ const { seedAreas } = require('./seedAreas');
 const { seedEvents } = require('./seedEvents');
 const { seedOrganisation } = require('./seedOrganisation');
 const { seedOlderRecords, seedRecentRecords } = require('./seedRecords');
+const { seedStoreGroups } = require('./seedStoreGroups');
 const { seedStores } = require('./seedStores');
 
 /** The steps run in this order at every start, so each creates only what is missing. */
 const SEED_STEPS = [
   seedAreas,
+  seedStoreGroups,
   seedRecentRecords,
   seedEvents,
   // This step takes longest, so it stays last.

@@ -374,7 +374,137 @@ paths:
 
   # Store groups
 
+  /store-groups:
+    get:
+      operationId: listStoreGroups
+      summary: List the store groups, with the stores that the member may see
+      responses:
+        '200':
+          description: The store groups.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/StoreGroup' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createStoreGroup
+      summary: Create a store group (admin)
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StoreGroupInput' }
+      responses:
+        '201':
+          description: The store group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StoreGroup' }
+        default: { $ref: '#/components/responses/Error' }
+  /store-groups/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: updateStoreGroup
+      summary: Update a store group (admin)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StoreGroupInput' }
+      responses:
+        '200':
+          description: The store group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StoreGroup' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteStoreGroup
+      summary: Delete a store group and keep its stores (admin)
+      responses:
+        '204': { description: The store group is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+
   # Areas
+
+  /stores/{id}/areas:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: listAreas
+      summary: List a store's areas by name
+      responses:
+        '200':
+          description: The areas.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/Area' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createArea
+      summary: Create an area (admin)
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AreaInput' }
+      responses:
+        '201':
+          description: The area.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Area' }
+        default: { $ref: '#/components/responses/Error' }
+  /areas/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getArea
+      summary: Get an area
+      responses:
+        '200':
+          description: The area.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Area' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateArea
+      summary: Update an area (admin)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AreaInput' }
+      responses:
+        '200':
+          description: The area.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Area' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteArea
+      summary: Delete an area with its traffic; its receipts lose the tag (admin)
+      responses:
+        '204': { description: The area is deleted. }
+        default: { $ref: '#/components/responses/Error' }
 
   # Metrics
 
@@ -1190,7 +1320,7 @@ components:
     StoreIds:
       name: storeIds
       in: query
-      description: Defaults to all of the member's stores.
+      description: Store ids, or one store group's id. Defaults to all of the member's stores.
       explode: false
       schema:
         type: array
@@ -1429,7 +1559,44 @@ components:
 
     # Store groups
 
+    StoreGroupInput:
+      type: object
+      required: [name, storeIds]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        storeIds:
+          type: array
+          minItems: 1
+          items: { $ref: '#/components/schemas/Id' }
+    StoreGroup:
+      type: object
+      required: [id, name, storeIds]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        storeIds:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+
     # Areas
+
+    AreaInput:
+      type: object
+      description: The rectangle lies inside the plan and is at least 0.02 wide and high.
+      required: [name, type, rect]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        type: { $ref: '#/components/schemas/AreaType' }
+        rect: { $ref: '#/components/schemas/Rect' }
+    Area:
+      type: object
+      required: [id, storeId, name, type, rect]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        storeId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        type: { $ref: '#/components/schemas/AreaType' }
+        rect: { $ref: '#/components/schemas/Rect' }
 
     AreaType:
       type: string

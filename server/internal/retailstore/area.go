@@ -11,14 +11,6 @@ import (
 	"gorm.io/gorm"
 )
 
-// Rect is a rectangle in fractions of the floor plan's width and height.
-type Rect struct {
-	X float64 `json:"x"`
-	Y float64 `json:"y"`
-	W float64 `json:"w"`
-	H float64 `json:"h"`
-}
-
 // Area is a row of table areas.
 type Area struct {
 	ID      uuid.UUID

@@ -73,11 +73,15 @@ func FindStores(ctx context.Context, db *gorm.DB, scope access.Scope, storeIDs [
 	return stores, nil
 }
 
-// SelectStores resolves the storeIds filter of a report, where no filter selects every
-// store in scope.
+// SelectStores resolves the storeIds filter of a report, which holds store ids or the id of
+// one store group. No filter selects every store in scope.
 func SelectStores(ctx context.Context, db *gorm.DB, scope access.Scope, filterIDs []uuid.UUID) ([]Store, error) {
 	if len(filterIDs) == 0 {
 		return ListStores(ctx, db, scope)
 	}
-	return FindStores(ctx, db, scope, filterIDs)
+	stores, err := FindStores(ctx, db, scope, filterIDs)
+	if len(filterIDs) == 1 && apperror.GetCode(err) == "notFound" {
+		return listGroupStores(ctx, db, scope, filterIDs[0])
+	}
+	return stores, err
 }
