@@ -1,0 +1,44 @@
+import cloneDeep from 'lodash/cloneDeep';
+import mapValues from 'lodash/mapValues';
+import { createResponseError } from '@/api/ApiError';
+import { createApiClient } from '@/api/client';
+import { createAccountOperations } from './fakeOperations/accounts';
+import { createStoreOperations } from './fakeOperations/stores';
+
+/**
+ * An in-memory API with the client's interface, for Jest. `state` holds the entities, and a
+ * test may read or change it. The fake computes no metric: `responses` maps an operation to the
+ * response that it returns, or to a function of its parameters, which can also throw.
+ */
+export function createFakeApi(state, responses = {}) {
+  const { baseURL, getHeaders, setLanguage, setToken, ...clientOperations } =
+    createApiClient('https://api.test');
+  const operations = {
+    ...createAccountOperations(state),
+    ...createStoreOperations(state),
+  };
+
+  async function runOperation(name, params) {
+    const response = responses[name] ?? operations[name];
+    if (response === undefined) {
+      throw createResponseError(501, {
+        message: `responses.${name} is not set`,
+      });
+    }
+    // Redux freezes what it stores, so each response is a copy.
+    return cloneDeep(
+      typeof response === 'function' ? await response(params) : response,
+    );
+  }
+
+  return {
+    ...mapValues(
+      clientOperations,
+      (_operation, name) => params => runOperation(name, params),
+    ),
+    baseURL,
+    getHeaders,
+    setLanguage,
+    setToken,
+  };
+}

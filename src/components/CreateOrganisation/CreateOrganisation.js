@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { z } from 'zod';
+import { Button, FormField, TextLink } from '@/common';
+import { useAction } from '@/hooks/useAction';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useCreateOrganisationMutation } from '@/store/session/sessionApi';
+import { sessionStarted } from '@/store/session/sessionSlice';
+import {
+  emailSchema,
+  nameSchema,
+  newPasswordSchema,
+  requiredTextSchema,
+} from '@/utils/formSchemas';
+import SignedOutPage from '../SignIn/SignedOutPage';
+
+const schema = z.object({
+  name: nameSchema,
+  hostname: requiredTextSchema
+    .toLowerCase()
+    .regex(/^[a-z0-9-]{3,40}$/, 'errors.invalidHostname'),
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export default function CreateOrganisation({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const form = useSchemaForm(schema, {
+    name: '',
+    hostname: '',
+    email: '',
+    password: '',
+  });
+  const [createOrganisation] = useCreateOrganisationMutation();
+
+  const submit = useAction(
+    async (values, idempotencyKey) => {
+      dispatch(
+        sessionStarted(
+          await createOrganisation({ ...values, idempotencyKey }).unwrap(),
+        ),
+      );
+    },
+    { form },
+  );
+
+  return (
+    <SignedOutPage
+      title={t('createOrganisation.title')}
+      subtitle={t('createOrganisation.subtitle')}
+    >
+      <FormField
+        form={form}
+        name="name"
+        nextFieldName="hostname"
+        icon="storefront-outline"
+        autoCapitalize="words"
+        label={t('createOrganisation.name')}
+      />
+      <FormField
+        form={form}
+        name="hostname"
+        nextFieldName="email"
+        type="identifier"
+        icon="domain"
+        label={t('signIn.hostname')}
+        hint={t('createOrganisation.hostnameHint')}
+      />
+      <FormField
+        form={form}
+        name="email"
+        nextFieldName="password"
+        type="email"
+        icon="email-outline"
+        label={t('signIn.email')}
+      />
+      <FormField
+        form={form}
+        name="password"
+        type="newPassword"
+        icon="lock-outline"
+        label={t('signIn.password')}
+        hint={t('signIn.passwordHint')}
+        returnKeyType="go"
+        onSubmitEditing={submit.run}
+      />
+      <Button
+        requiresNetwork
+        label={t('createOrganisation.title')}
+        isLoading={submit.isRunning}
+        onPress={submit.run}
+      />
+      <TextLink
+        icon="arrow-left"
+        label={t('signIn.backToSignIn')}
+        onPress={() => navigation.goBack()}
+      />
+    </SignedOutPage>
+  );
+}

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import chunk from 'lodash/chunk';
+import times from 'lodash/times';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, EmptyState, Row } from '@/common';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { isRecentResponse } from '@/hooks/useClockPolling';
+import { useNow } from '@/hooks/useNow';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useStoreDirectory } from '@/hooks/useStoreDirectory';
+import { getLocalDate } from '@/utils/dates';
+import { filterBySearch } from '@/utils/search';
+import ChainSummary from './ChainSummary';
+import { sortStores } from './sortStores';
+import StoreCard from './StoreCard';
+import { useColumnCount } from './useColumnCount';
+
+const NO_POSITION_KEEPING = { disabled: true };
+
+export default function StoreGrid({
+  query,
+  overview,
+  group,
+  searchText,
+  sortKey,
+}) {
+  const { t } = useTranslation();
+  const { cardGap, pagePadding } = useBreakpoint();
+  const { groups } = useStoreDirectory();
+  const columnCount = useColumnCount();
+  const now = useNow();
+  const refreshControl = useRefreshControl(query);
+  const { items: stores, summary } = overview;
+
+  const rows = useMemo(
+    () =>
+      chunk(
+        sortStores(
+          filterBySearch(stores, searchText, store => store.name),
+          sortKey,
+          summary.currency,
+        ),
+        columnCount,
+      ),
+    [columnCount, searchText, sortKey, stores, summary.currency],
+  );
+  // A cached response can be from an earlier day.
+  const isToday = store => store.today >= getLocalDate(now, store.timeZone);
+  const getGroupNames = store =>
+    groups
+      .filter(({ storeIds }) => storeIds.includes(store.id))
+      .map(({ name }) => name)
+      .join(' · ');
+
+  const renderRow = ({ item: rowStores }) => (
+    <Row gap={cardGap} align="stretch" style={{ paddingBottom: cardGap }}>
+      {times(columnCount, index => {
+        const store = rowStores[index];
+        return (
+          <Column key={index} fill>
+            {store && (
+              <StoreCard
+                store={store}
+                groupNames={getGroupNames(store)}
+                isToday={isToday(store)}
+                isRecent={isRecentResponse(overview, now)}
+              />
+            )}
+          </Column>
+        );
+      })}
+    </Row>
+  );
+
+  return (
+    <Column fill style={{ marginBottom: -pagePadding }}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+        ListHeaderComponent={
+          stores.length > 1 && searchText === '' ? (
+            <ChainSummary
+              overview={overview}
+              group={group}
+              isToday={stores.every(isToday)}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title={t('feedback.noMatches')} />
+        }
+      />
+    </Column>
+  );
+}

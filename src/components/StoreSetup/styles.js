@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '@/theme';
+
+export default StyleSheet.create({
+  halfField: { flexBasis: 220, flexGrow: 1, minWidth: 0 },
+  dayRow: {
+    rowGap: 0,
+    paddingVertical: spacing.md,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
+  dayStatus: { flexBasis: 230, flexGrow: 1 },
+  weekday: { flexGrow: 1 },
+  switchLabel: { minWidth: 78 },
+  dayHours: { flexBasis: 284, flexGrow: 2 },
+  timeField: { flex: 1, minWidth: 0 },
+  closedDay: {
+    justifyContent: 'center',
+    minHeight: sizes.control,
+    backgroundColor: colors.canvas,
+    borderRadius: radii.control,
+  },
+});

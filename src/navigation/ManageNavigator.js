@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import StoreGroups from '@/components/StoreGroups/StoreGroups';
+import { ROUTES } from './routes';
+
+const Section = createBottomTabNavigator();
+// `ManagePage` shows the sections as chips below the page's header.
+const renderNoTabBar = () => null;
+
+export default function ManageNavigator() {
+  return (
+    <Section.Navigator
+      backBehavior="none"
+      tabBar={renderNoTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Section.Screen name={ROUTES.storeGroups} component={StoreGroups} />
+    </Section.Navigator>
+  );
+}

@@ -1,0 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import StoreDashboard from '@/components/StoreDashboard/StoreDashboard';
+import StoreList from '@/components/StoreList/StoreList';
+import StoreSetup from '@/components/StoreSetup/StoreSetup';
+import { ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+export default function StoresNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name={ROUTES.storeList} component={StoreList} />
+      <Stack.Screen name={ROUTES.storeSetup} component={StoreSetup} />
+      <Stack.Screen name={ROUTES.storeDashboard} component={StoreDashboard} />
+    </Stack.Navigator>
+  );
+}

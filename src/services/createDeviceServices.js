@@ -1,0 +1,21 @@
+import Icon from '@react-native-vector-icons/material-design-icons/static';
+import Config from 'react-native-config';
+import { getLocales, getTimeZone } from 'react-native-localize';
+import { createApiClient } from '@/api/client';
+import DateTimePicker from './DateTimePicker';
+import * as documents from './documents';
+import * as keychain from './keychain';
+import { shareCsvFile } from './shareCsvFile';
+
+export function createDeviceServices() {
+  return {
+    apiClient: createApiClient(Config.API_URL),
+    DateTimePicker,
+    documents,
+    getLocaleTags: () => getLocales().map(locale => locale.languageTag),
+    getTimeZone,
+    Icon,
+    keychain,
+    shareCsvFile,
+  };
+}
