@@ -1,7 +1,10 @@
 package database
 
 import (
+	"database/sql/driver"
 	"errors"
+	"io"
+	"net"
 
 	"github.com/jackc/pgx/v5/pgconn"
 )
@@ -19,11 +22,14 @@ func IsInvalidText(err error) bool {
 	return ok && (postgresError.Code == characterNotInRepertoire || postgresError.Code == untranslatableCharacter)
 }
 
-// IsUnavailable reports whether PostgreSQL is shutting down or refuses connections.
+// IsUnavailable reports whether PostgreSQL refused or dropped a connection.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
-	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.Code == adminShutdown
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return postgresError.Code == adminShutdown
+	}
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, driver.ErrBadConn)
 }

@@ -103,7 +103,7 @@ func (s *Service) writeContent(file *File, content io.Reader) (err error) {
 // classifyUploadError gives a full disk and a concurrently deleted store their client-visible errors.
 func classifyUploadError(err error) error {
 	switch {
-	case errors.Is(err, syscall.ENOSPC), errors.Is(err, syscall.EDQUOT):
+	case errors.Is(err, syscall.ENOSPC), errors.Is(err, syscall.EDQUOT), errors.Is(err, syscall.EFBIG):
 		return errors.Join(apperror.New(apperror.Unavailable, "storageFull", "media storage is full"), err)
 	case errors.Is(err, gorm.ErrForeignKeyViolated):
 		return apperror.NewNotFound("store")
