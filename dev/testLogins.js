@@ -11,6 +11,8 @@ function createLogin(email) {
 /** The demo organisation's credentials, by role. */
 const TEST_LOGINS = {
   admin: createLogin('admin@acme.example'),
+  analyst: createLogin('analyst@acme.example'),
+  storeManager: createLogin('harbor@acme.example'),
 };
 
 module.exports = { DEMO_ORGANISATION, TEST_LOGINS };

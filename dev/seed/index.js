@@ -1,5 +1,6 @@
 const { seedAreas } = require('./seedAreas');
 const { seedEvents } = require('./seedEvents');
+const { seedMembers } = require('./seedMembers');
 const { seedOrganisation } = require('./seedOrganisation');
 const { seedOlderRecords, seedRecentRecords } = require('./seedRecords');
 const { seedStoreGroups } = require('./seedStoreGroups');
@@ -7,6 +8,7 @@ const { seedStores } = require('./seedStores');
 
 /** The steps run in this order at every start, so each creates only what is missing. */
 const SEED_STEPS = [
+  seedMembers,
   seedAreas,
   seedStoreGroups,
   seedRecentRecords,
