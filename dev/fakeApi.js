@@ -3,6 +3,8 @@ import mapValues from 'lodash/mapValues';
 import { createResponseError } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import { createAccountOperations } from './fakeOperations/accounts';
+import { createEventOperations } from './fakeOperations/events';
+import { createRecommendationOperations } from './fakeOperations/recommendations';
 import { createStoreOperations } from './fakeOperations/stores';
 
 /**
@@ -15,6 +17,8 @@ export function createFakeApi(state, responses = {}) {
     createApiClient('https://api.test');
   const operations = {
     ...createAccountOperations(state),
+    ...createEventOperations(state),
+    ...createRecommendationOperations(state),
     ...createStoreOperations(state),
   };
 

@@ -83,6 +83,33 @@ export function createApiClient(baseURL) {
 
     // Events
 
+    /** @returns {Promise<{items: Schemas['Event'][]}>} */
+    listEvents: () => http.get('/events'),
+    /** @returns {Promise<Schemas['Event']>} */
+    createEvent: body => http.post('/events', body),
+    /** @returns {Promise<Schemas['Event']>} */
+    updateEvent: ({ id, ...body }) => http.put(`/events/${id}`, body),
+    deleteEvent: ({ id }) => http.delete(`/events/${id}`),
+    /** @returns {Promise<Schemas['EventEffect']>} */
+    getEventEffect: ({ id, ...params }) =>
+      http.get(`/events/${id}/effect`, params),
+    /** @returns {Promise<Schemas['ControlEffect']>} */
+    getControlEffect: ({ id, ...params }) =>
+      http.get(`/events/${id}/control-effect`, params),
+    /** @returns {Promise<{items: Schemas['EventLift'][]}>} */
+    listEventLifts: params => http.get('/event-lifts', params),
+    /** @returns {Promise<{items: Schemas['EventMarker'][]}>} */
+    listEventMarkers: params => http.get('/event-markers', params),
+
     // Recommendations
+
+    /** @returns {Promise<Schemas['RecommendationList']>} */
+    listRecommendations: params => http.get('/recommendations', params),
+    /** @returns {Promise<{items: Schemas['Rule'][]}>} */
+    listRules: () => http.get('/rules'),
+    /** @returns {Promise<Schemas['Rule']>} */
+    createRule: body => http.post('/rules', body),
+    /** @returns {Promise<Schemas['Rule']>} */
+    updateRule: ({ id, ...body }) => http.put(`/rules/${id}`, body),
   };
 }

@@ -37,11 +37,13 @@ export { default as Kpi } from './KpiTile/Kpi';
 export { default as KpiGrid } from './KpiTile/KpiGrid';
 export { default as Note } from './Note/Note';
 export { default as OfflineNote } from './OfflineBanner/OfflineNote';
+export { default as OptionDialog } from './OptionDialog/OptionDialog';
 export { default as HeaderButton } from './Page/HeaderButton';
 export { default as Page } from './Page/Page';
 export { default as Toolbar } from './Page/Toolbar';
 export { default as QueryError } from './QueryView/QueryError';
 export { default as QueryView } from './QueryView/QueryView';
+export { default as RichText } from './RichText/RichText';
 export { default as SegmentedControl } from './SegmentedControl/SegmentedControl';
 export {
   default as Skeleton,

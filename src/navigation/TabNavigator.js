@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 import Account from '@/components/Account/Account';
+import Events from '@/components/Events/Events';
+import Recommendations from '@/components/Recommendations/Recommendations';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useGetAccountQuery } from '@/store/session/sessionApi';
 import { selectIsAdmin } from '@/store/session/sessionSlice';
@@ -28,6 +30,8 @@ export default function TabNavigator() {
       }}
     >
       <Tab.Screen name={ROUTES.stores} component={StoresNavigator} />
+      <Tab.Screen name={ROUTES.events} component={Events} />
+      <Tab.Screen name={ROUTES.tips} component={Recommendations} />
       {isAdmin && (
         <Tab.Screen name={ROUTES.manage} component={ManageNavigator} />
       )}

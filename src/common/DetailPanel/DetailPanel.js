@@ -10,7 +10,7 @@ import styles from './styles';
 
 /**
  * The details of a selected item, for `Page`'s `panel`: beside the content on a wide window,
- * over it on a narrower one, and a bottom sheet on a phone.
+ * over it on a narrower one, and a bottom sheet on a phone. With `isModal` it is never beside.
  */
 export default function DetailPanel({
   title,
@@ -18,11 +18,13 @@ export default function DetailPanel({
   badge,
   actions,
   width = sizes.detailPanel,
+  isModal,
   onClose,
   children,
 }) {
   const { t } = useTranslation();
   const { isPhone, isWide, pagePadding } = useBreakpoint();
+  const isBesideContent = isWide && !isModal;
 
   const content = (
     <>
@@ -46,7 +48,7 @@ export default function DetailPanel({
           ) : null}
         </Column>
         {actions}
-        {!isWide && (
+        {!isBesideContent && (
           <IconButton
             variant="plain"
             icon="close"
@@ -64,7 +66,7 @@ export default function DetailPanel({
     </>
   );
 
-  return isWide ? (
+  return isBesideContent ? (
     <View
       role="complementary"
       aria-label={title}

@@ -3,8 +3,16 @@ import { colors, tones } from '@/theme';
 import Icon from '../Icon/Icon';
 import styles from './styles';
 
-export default function IconTile({ icon, tone = 'neutral', size = 40 }) {
-  const { foreground, background } = tones[tone];
+/** `isFilled` draws a white icon on the tone's strong colour. */
+export default function IconTile({
+  icon,
+  tone = 'neutral',
+  size = 40,
+  isFilled,
+}) {
+  const { foreground, background } = isFilled
+    ? { foreground: 'onNavy', background: tones[tone].foreground }
+    : tones[tone];
   return (
     <View
       style={[

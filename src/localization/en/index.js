@@ -6,6 +6,8 @@ export default merge(
   require('./common.json'),
   require('./currencies.json'),
   require('./dateRange.json'),
+  require('./events.json'),
+  require('./recommendations.json'),
   require('./signIn.json'),
   require('./storeGroups.json'),
   require('./stores.json'),

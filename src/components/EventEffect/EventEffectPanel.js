@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, DetailPanel, QueryView } from '@/common';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useClockPolling } from '@/hooks/useClockPolling';
+import { useFormat } from '@/hooks/useFormat';
+import { useStoresLabel } from '@/hooks/useStoresLabel';
+import { getVisibleData } from '@/store/api/getVisibleData';
+import { useGetEventEffectQuery } from '@/store/events/eventsApi';
+import { sizes } from '@/theme';
+import { getLocalDate } from '@/utils/dates';
+import { EVENT_APPEARANCES } from '@/utils/events';
+import EffectReport from './EffectReport';
+import EventActions from './EventActions';
+
+function formatPeriod({ start, end, timeZone }, format) {
+  return getLocalDate(start, timeZone) === getLocalDate(end, timeZone)
+    ? `${format.dateTime(start, timeZone)} – ${format.time(end, timeZone)}`
+    : `${format.dateTime(start, timeZone, 'weekdayDayMonth')} – ${format.dateTime(end, timeZone)}`;
+}
+
+/**
+ * The effect card. `event` needs only `id` and `name`; its other fields are shown until the
+ * effect has loaded. `isModal` opens the card over any screen.
+ */
+export default function EventEffectPanel({
+  event: initialEvent,
+  isModal,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isPhone } = useBreakpoint();
+  const [currency, setCurrency] = useState();
+  const query = useGetEventEffectQuery(
+    { id: initialEvent.id, currency },
+    useClockPolling(),
+  );
+  const event = getVisibleData(query)?.event ?? initialEvent;
+  const storesLabel = useStoresLabel(event.storeIds ?? []);
+  const actions = event.canEdit && (
+    <EventActions event={event} onDelete={onClose} />
+  );
+
+  return (
+    <DetailPanel
+      isModal={isModal}
+      width={sizes.wideDetailPanel}
+      title={event.name}
+      subtitle={
+        event.start && `${formatPeriod(event, format)} · ${storesLabel}`
+      }
+      badge={
+        event.type && (
+          <Badge
+            label={t(`events.types.${event.type}`)}
+            tone={EVENT_APPEARANCES[event.type].tone}
+          />
+        )
+      }
+      actions={!isPhone && actions}
+      onClose={onClose}
+    >
+      {isPhone && actions}
+      <QueryView isBare query={query}>
+        {report => (
+          <EffectReport
+            report={report}
+            hasRefreshFailed={query.isError}
+            onCurrencyChange={setCurrency}
+          />
+        )}
+      </QueryView>
+    </DetailPanel>
+  );
+}

@@ -1,0 +1,112 @@
+import isNil from 'lodash/isNil';
+import { useTranslation } from 'react-i18next';
+import {
+  Badge,
+  Card,
+  CardSection,
+  Column,
+  DeltaLabel,
+  IconTile,
+  InlineBar,
+  RichText,
+  Row,
+  Text,
+  TextLink,
+} from '@/common';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useFormat } from '@/hooks/useFormat';
+import { MISSING_VALUE } from '@/localization/numberFormats';
+import { RULE_DEFINITIONS } from '@/utils/rules';
+import { describeTip } from './describeTip';
+import styles from './styles';
+import { useTipLink } from './useTipLink';
+
+function ComparisonBars({ bars, formatValue }) {
+  const maxValue = Math.max(...bars.map(bar => bar.value));
+  return (
+    <Column gap="sm">
+      {bars.map(({ label, value }, index) => (
+        <Column key={label} accessible gap="xxs">
+          <Row justify="space-between">
+            <Text variant="small" color="textMuted" style={styles.barLabel}>
+              {label}
+            </Text>
+            <Text variant="small" weight="semiBold">
+              {formatValue(value)}
+            </Text>
+          </Row>
+          <InlineBar
+            fraction={value / maxValue}
+            color={index === 0 ? 'brand' : 'borderStrong'}
+            style={styles.bar}
+          />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+function Statistic({ label, text, change }) {
+  return (
+    <Column accessible gap="xxs">
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <Row gap={6}>
+        {(text || isNil(change)) && (
+          <Text weight="semiBold">{text ?? MISSING_VALUE}</Text>
+        )}
+        {!isNil(change) && (
+          <DeltaLabel value={change} variant={text ? 'caption' : 'body'} />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+export default function TipCard({ tip, range, onOpenEvent }) {
+  const { t } = useTranslation();
+  const { isPhone } = useBreakpoint();
+  const link = useTipLink(tip, range, onOpenEvent);
+  const { icon, tone } = RULE_DEFINITIONS[tip.kind];
+  const { sentence, bars, formatBarValue, statistics } = describeTip(
+    tip,
+    t,
+    useFormat(),
+  );
+  return (
+    <Card isFlush fill role="article">
+      <CardSection gap="lg" style={styles.body}>
+        <Row wrap>
+          <Row gap="md" style={styles.rule}>
+            <IconTile icon={icon} tone={tone} />
+            <Column fill>
+              <Text role="heading" weight="semiBold">
+                {t(`rules.kinds.${tip.kind}.name`)}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {t(`rules.kinds.${tip.kind}.threshold`, {
+                  count: tip.threshold,
+                })}
+              </Text>
+            </Column>
+          </Row>
+          <Badge icon="storefront-outline" label={tip.storeName} />
+        </Row>
+        <RichText {...sentence} variant={isPhone ? 'body' : 'bodyLarge'} />
+        <ComparisonBars bars={bars} formatValue={formatBarValue} />
+      </CardSection>
+      <CardSection style={styles.footer}>
+        {statistics.map(statistic => (
+          <Statistic key={statistic.label} {...statistic} />
+        ))}
+        <TextLink
+          icon="chevron-right"
+          label={link.label}
+          style={styles.link}
+          onPress={link.open}
+        />
+      </CardSection>
+    </Card>
+  );
+}

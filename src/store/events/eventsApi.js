@@ -1,0 +1,53 @@
+import { api, callOperation, invalidateOnSuccess } from '../api/api';
+import { defineFiguresQuery } from '../metrics/metricsApi';
+
+/** A deletion invalidates only this tag, so the deleted event's effect is not requested again. */
+export const EVENT_LIST_TAG = { type: 'Event', id: 'list' };
+
+function defineListQuery(operation) {
+  return {
+    query: callOperation(operation),
+    providesTags: [EVENT_LIST_TAG],
+    extraOptions: { isCached: true },
+  };
+}
+
+function defineEffectQuery(operation) {
+  return {
+    ...defineFiguresQuery(operation),
+    providesTags: ['Figures', 'Event'],
+  };
+}
+
+const eventsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listEvents: build.query(defineListQuery('listEvents')),
+    listEventMarkers: build.query(defineListQuery('listEventMarkers')),
+    listEventLifts: build.query(defineEffectQuery('listEventLifts')),
+    getEventEffect: build.query(defineEffectQuery('getEventEffect')),
+    getControlEffect: build.query(defineEffectQuery('getControlEffect')),
+    createEvent: build.mutation({
+      query: callOperation('createEvent'),
+      invalidatesTags: invalidateOnSuccess('Event'),
+    }),
+    updateEvent: build.mutation({
+      query: callOperation('updateEvent'),
+      invalidatesTags: invalidateOnSuccess('Event'),
+    }),
+    deleteEvent: build.mutation({
+      query: callOperation('deleteEvent'),
+      invalidatesTags: invalidateOnSuccess(EVENT_LIST_TAG),
+    }),
+  }),
+});
+
+export const {
+  useCreateEventMutation,
+  useDeleteEventMutation,
+  useGetControlEffectQuery,
+  useGetEventEffectQuery,
+  useListEventLiftsQuery,
+  useListEventMarkersQuery,
+  useListEventsQuery,
+  useUpdateEventMutation,
+} = eventsApi;
