@@ -6,11 +6,20 @@ import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import YAML from 'yaml';
 
+/** Ajv understands OpenAPI's `nullable` only beside `type`. */
+function expandNullable(_key, value) {
+  const { nullable, ...schema } = value ?? {};
+  return nullable && !schema.type
+    ? { anyOf: [{ type: 'null' }, schema] }
+    : value;
+}
+
 const { paths, components } = YAML.parse(
   fs.readFileSync(
     path.join(__dirname, '../../server/api/openapi.yaml'),
     'utf8',
   ),
+  expandNullable,
 );
 const ajv = addFormats(new Ajv({ strict: false }));
 

@@ -16,7 +16,8 @@ const OPTIONS_BY_STYLE = {
   shortMonth: { month: 'short' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
-  time: { hour: 'numeric', minute: '2-digit' },
+  time12: { hour: 'numeric', minute: '2-digit' },
+  time24: { hour: '2-digit', minute: '2-digit' },
 };
 
 /**
@@ -24,6 +25,13 @@ const OPTIONS_BY_STYLE = {
  * spells wall-clock values in UTC, so the device's zone never changes the text.
  */
 export function createDateFormats(locale, t) {
+  // A 24-hour clock pads the hour (09:00); a 12-hour clock does not (9:00 AM).
+  const has24HourClock = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+    timeZone: 'UTC',
+  })
+    .format(new Date(`${A_SUNDAY}T13:00:00Z`))
+    .includes('13');
   const getDateFormat = memoize(
     style =>
       new Intl.DateTimeFormat(locale, {
@@ -47,7 +55,7 @@ export function createDateFormats(locale, t) {
       formats.date(addToDate(A_SUNDAY, weekday), style),
     /** `clockTime` is `HH:mm`. */
     clockTime: clockTime =>
-      getDateFormat('time').format(
+      getDateFormat(has24HourClock ? 'time24' : 'time12').format(
         moment.utc(`${A_SUNDAY}T${clockTime}`).toDate(),
       ),
     /** `hour` is an hour of the day; 24 and above wrap. */

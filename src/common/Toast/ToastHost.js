@@ -23,7 +23,7 @@ export default function ToastHost() {
   return (
     <>
       <CoveredToastDismissal />
-      <Toast config={toastConfig} topOffset={top + spacing.lg} />
+      <Toast type="message" config={toastConfig} topOffset={top + spacing.lg} />
     </>
   );
 }

@@ -11,8 +11,8 @@ export default StyleSheet.create({
   },
   dayStatus: { flexBasis: 230, flexGrow: 1 },
   weekday: { flexGrow: 1 },
-  switchLabel: { minWidth: 78 },
-  dayHours: { flexBasis: 284, flexGrow: 2 },
+  switchLabel: { minWidth: 56 },
+  dayHours: { flexBasis: 264, flexGrow: 8 },
   timeField: { flex: 1, minWidth: 0 },
   closedDay: {
     justifyContent: 'center',
