@@ -53,6 +53,15 @@ function registerShutdownHandlers() {
   }, PARENT_POLL_INTERVAL_MS);
 }
 
+/** Resolves once the demo is usable or has failed. The older history loads in the background. */
+function startDemoLoad(options) {
+  return new Promise(resolve => {
+    loadDemo({ ...options, signal: shutdown.signal, onUsable: resolve })
+      .then(() => console.log('The demo history is loaded.'), printError)
+      .then(resolve);
+  });
+}
+
 async function startDevelopment() {
   dotenv.config({ quiet: true });
   const settings = readSettings(process.env);
@@ -74,14 +83,14 @@ async function startDevelopment() {
   console.log('Building the server and the preview...');
   const mailSink = await startMailSink({ port: smtpPort, onMail: printMail });
   cleanups.add(mailSink.stop);
-  const preview = await startPreviewServer({
+  const preview = startPreviewServer({
     port: previewPort,
     apiUrl,
     watch: true,
   });
   cleanups.add(preview.stop);
   // A bundle error is not fatal: Metro builds again after an edit and a reload.
-  const bundleBuild = preview.buildBundle().catch(printError);
+  const bundleBuild = preview.waitForBundle().catch(printError);
 
   await buildApiServer(shutdown.signal);
   const apiServer = startApiServer({
@@ -93,25 +102,20 @@ async function startDevelopment() {
   await apiServer.waitUntilReady();
 
   console.log('Loading the demo chain, recent weeks first...');
-  loadDemo({
+  const demoLoad = startDemoLoad({
     apiUrl,
     mailSink,
     historyDayCount: Number(settings.DEMO_HISTORY_DAYS),
-    signal: shutdown.signal,
-  }).then(() => console.log('Finished loading the demo chain.'), printError);
-  bundleBuild.then(() => printSummary({ previewUrl: preview.url, apiUrl }));
+  });
+  await Promise.all([bundleBuild, demoLoad]);
+  shutdown.signal.throwIfAborted();
+  printSummary({ previewUrl: preview.url, apiUrl });
 
-  const [exitCode, signalName] = await apiServer.waitForExit();
-  if (exitCode !== 0) {
-    throw new Error(`The server exited with status ${exitCode ?? signalName}.`);
-  }
+  await Promise.race([apiServer.rejectOnExit(), preview.rejectOnExit()]);
 }
 
 registerShutdownHandlers();
-startDevelopment().then(
-  () => shutDown(0),
-  error => {
-    printError(error);
-    return shutDown(1);
-  },
-);
+startDevelopment().catch(error => {
+  printError(error);
+  return shutDown(1);
+});

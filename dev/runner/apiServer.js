@@ -5,6 +5,7 @@ const { setTimeout: sleep } = require('node:timers/promises');
 const { promisify } = require('node:util');
 const { parseHttpAddress } = require('./network');
 const { DATA_DIRECTORY, PROJECT_DIRECTORY } = require('./paths');
+const { superviseProcess } = require('./superviseProcess');
 
 const BINARY_DIRECTORY = path.join(DATA_DIRECTORY, 'bin', path.sep);
 const POLL_INTERVAL_MS = 100;
@@ -67,14 +68,9 @@ function startApiServer(settings) {
       stdio: ['ignore', 'inherit', 'inherit'],
     },
   );
-  const exit = once(serverProcess, 'exit');
   return {
+    ...superviseProcess(serverProcess, 'The server'),
     waitUntilReady: () => waitUntilReady(serverProcess, url),
-    waitForExit: () => exit,
-    async stop() {
-      serverProcess.kill();
-      await exit;
-    },
   };
 }
 

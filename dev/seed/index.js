@@ -13,12 +13,13 @@ const SEED_STEPS = [
   seedStoreGroups,
   seedRecentRecords,
   seedEvents,
-  // This step takes longest, so it stays last.
-  seedOlderRecords,
 ];
 
-/** Loads the demo chain through the API. A failed step does not prevent the later ones. */
-async function loadDemo(options) {
+/**
+ * Loads the demo chain through the API. A failed step does not prevent the later ones.
+ * `onUsable` is called when only the older history remains to be loaded.
+ */
+async function loadDemo({ onUsable, ...options }) {
   const api = await seedOrganisation(options.apiUrl);
   const stores = await seedStores(api);
   const context = { ...options, api, stores, loadedUntil: new Date() };
@@ -30,6 +31,8 @@ async function loadDemo(options) {
       console.error(`Demo step ${runStep.name} failed: ${error.message}`);
     }
   }
+  onUsable();
+  await seedOlderRecords(context);
 }
 
 module.exports = { loadDemo };

@@ -17,7 +17,13 @@ async function seedOrganisation(apiUrl) {
       ...TEST_LOGINS.admin,
     });
   }
-  const { token } = await publicApi.post('/auth/login', TEST_LOGINS.admin);
+  const { token } = await publicApi
+    .post('/auth/login', TEST_LOGINS.admin)
+    .catch(error => {
+      throw new Error(
+        `${error.message}\nThe demo is not updated. To reset it, drop the database of DATABASE_URL.`,
+      );
+    });
   return createHttpClient(apiUrl, token);
 }
 

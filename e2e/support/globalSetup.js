@@ -67,7 +67,11 @@ async function startServices(cleanups) {
 
   const httpAddress = `${LOOPBACK_HOST}:${await findFreePort()}`;
   const apiUrl = `http://${httpAddress}`;
-  const preview = await startPreviewServer({ port: 0, apiUrl, watch: false });
+  const preview = startPreviewServer({
+    port: await findFreePort(),
+    apiUrl,
+    watch: false,
+  });
   cleanups.add(preview.stop);
 
   const apiServer = startApiServer({
@@ -80,7 +84,7 @@ async function startServices(cleanups) {
     RATE_LIMIT_PER_ADDRESS: '100000',
   });
   cleanups.add(apiServer.stop);
-  await Promise.all([apiServer.waitUntilReady(), preview.buildBundle()]);
+  await Promise.all([apiServer.waitUntilReady(), preview.waitForBundle()]);
 
   // Playwright's workers inherit the environment; fixtures.js reads these.
   process.env.E2E_API_URL = apiUrl;
