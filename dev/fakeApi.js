@@ -3,7 +3,9 @@ import mapValues from 'lodash/mapValues';
 import { createResponseError } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import { createAccountOperations } from './fakeOperations/accounts';
+import { createAreaOperations } from './fakeOperations/areas';
 import { createEventOperations } from './fakeOperations/events';
+import { createImportOperations } from './fakeOperations/imports';
 import { createRecommendationOperations } from './fakeOperations/recommendations';
 import { createStoreOperations } from './fakeOperations/stores';
 
@@ -17,7 +19,9 @@ export function createFakeApi(state, responses = {}) {
     createApiClient('https://api.test');
   const operations = {
     ...createAccountOperations(state),
+    ...createAreaOperations(state),
     ...createEventOperations(state),
+    ...createImportOperations(state),
     ...createRecommendationOperations(state),
     ...createStoreOperations(state),
   };

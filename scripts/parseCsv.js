@@ -21,7 +21,7 @@ function reportFailure(message) {
 async function printRows(kind, filePath) {
   await i18next.init({
     lng: 'en',
-    resources: { en: { translation: { import: messages } } },
+    resources: { en: { translation: messages } },
     interpolation: { escapeValue: false },
   });
   // npm runs scripts in the repository root, and puts the caller's directory in INIT_CWD.

@@ -62,6 +62,9 @@ export function createApiClient(baseURL) {
 
     // Areas
 
+    /** @returns {Promise<{items: Schemas['Area'][]}>} */
+    listAreas: ({ id }) => http.get(`/stores/${id}/areas`),
+
     // Metrics
 
     /** @returns {Promise<Schemas['StoreList']>} */
@@ -74,6 +77,20 @@ export function createApiClient(baseURL) {
     // Ranking, peak hours and forecast
 
     // Imports
+
+    /** @returns {Promise<{items: Schemas['ImportJob'][], nextCursor?: string}>} */
+    listImports: query => http.get('/imports', query),
+    /** @returns {Promise<Schemas['ImportJob']>} */
+    getImport: ({ id }) => http.get(`/imports/${id}`),
+    /**
+     * `json` is a serialised `Schemas['ImportInput']`.
+     * @returns {Promise<Schemas['ImportJob']>}
+     */
+    createImport: ({ json, idempotencyKey }) =>
+      http.postSerialized('/imports', json, idempotencyKey),
+    /** @returns {Promise<{traffic: Schemas['RecordSummary'], pos: Schemas['RecordSummary']}>} */
+    getRecordSummary: ({ id, ...query }) =>
+      http.get(`/stores/${id}/records`, query),
 
     // API keys and data health
 

@@ -9,6 +9,8 @@ export { default as CurrencyChip } from './Chip/CurrencyChip';
 export { default as FilterChip } from './Chip/FilterChip';
 export { default as PickerChip } from './Chip/PickerChip';
 export { default as DataTable } from './DataTable/DataTable';
+export { default as TableHeader } from './DataTable/TableHeader';
+export { default as TableRow } from './DataTable/TableRow';
 export { default as DateRangeChip } from './DateRangeDialog/DateRangeChip';
 export { default as DateRangeDialog } from './DateRangeDialog/DateRangeDialog';
 export { default as DeltaLabel } from './DeltaLabel/DeltaLabel';

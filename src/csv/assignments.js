@@ -1,9 +1,8 @@
-import { groupBy } from 'lodash';
-
+import groupBy from 'lodash/groupBy';
 import { findColumns } from './fields';
 import { createWordMatcher } from './headerNames';
 import { toKeyword, toNameKey } from './text';
-import { forEachInSlices } from './timeSlicing';
+import { forEachInSlices, mapInSlices } from './timeSlicing';
 
 /** The target of an area value whose rows are imported without an area. */
 export const NO_AREA = '';
@@ -80,7 +79,7 @@ function createStoreProposer({ stores, selectedStoreId, values }) {
     const matches = storesByKey.get(toNameKey(value)) ?? [];
     const fallbackId = hasOneName ? selectedStoreId : null;
     const target = matches.length === 1 ? matches[0].id : fallbackId;
-    return { target, needsReview: target !== selectedStoreId };
+    return { target, needsReview: !hasOneName || target !== selectedStoreId };
   };
 }
 
@@ -142,4 +141,40 @@ export async function proposeAssignments(table, fields, rows, context) {
     );
   }
   return assignments;
+}
+
+export function getAssignmentKey({ field, columnIndex, value }) {
+  return `${field}:${columnIndex}:${value}`;
+}
+
+/** Applies the targets of `savedAssignments` whose store or area still exists. */
+export function restoreAssignments(
+  assignments,
+  savedAssignments,
+  { stores, areaNames },
+) {
+  const validTargets = new Set([
+    true,
+    false,
+    NO_AREA,
+    ...areaNames,
+    ...stores.map(store => store.id),
+  ]);
+  const savedTargets = new Map(
+    savedAssignments
+      .filter(({ target }) => validTargets.has(target))
+      .map(saved => [getAssignmentKey(saved), saved.target]),
+  );
+  return mapInSlices(assignments, assignment => {
+    const target = savedTargets.get(getAssignmentKey(assignment));
+    return assignment.needsReview && target !== undefined
+      ? { ...assignment, target }
+      : assignment;
+  });
+}
+
+/** Applies the user's choice from `targets`, which is keyed by `getAssignmentKey`. */
+export function applyTarget(assignment, targets) {
+  const key = getAssignmentKey(assignment);
+  return key in targets ? { ...assignment, target: targets[key] } : assignment;
 }

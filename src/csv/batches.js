@@ -1,5 +1,4 @@
-import { chunk } from 'lodash';
-
+import chunk from 'lodash/chunk';
 import { listAssignedColumns, NO_AREA } from './assignments';
 import { forEachInSlices, mapInSlices } from './timeSlicing';
 
@@ -25,7 +24,7 @@ function assignArea(row, target, kind) {
 }
 
 /** Makes a receipt number unique for a register that restarts its numbers. */
-export function prefixReceiptNo(row) {
+function prefixReceiptNo(row) {
   if (!row.receiptNo) {
     return row;
   }

@@ -1,5 +1,4 @@
-import { times } from 'lodash';
-
+import times from 'lodash/times';
 import { NO_AREA, proposeAssignments } from './assignments';
 import { createBatches, serializeImport } from './batches';
 

@@ -1,5 +1,4 @@
-import { partition } from 'lodash';
-
+import partition from 'lodash/partition';
 import { completeReceiptCells } from './completeReceiptCells';
 import { createTimestampReader } from './createTimestampReader';
 import { CsvError } from './CsvError';
@@ -191,12 +190,6 @@ export async function convertRows(table, mapping) {
     }
   });
   return rows;
-}
-
-/** Converts the first record only. Undefined if it holds no count. */
-export function convertFirstRow(table, mapping) {
-  const [record] = table.records;
-  return createRecordConverter(table, mapping)(record, record.cells)[0];
 }
 
 /** Returns the index of the column from which `apiField` of `row` was read, or -1. */

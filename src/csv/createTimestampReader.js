@@ -1,5 +1,4 @@
-import { memoize } from 'lodash';
-
+import memoize from 'lodash/memoize';
 import { parseDate, splitDateTime } from './dates';
 import { DATE_FIELD_BY_KIND } from './fields';
 import { normalizeWidth } from './text';

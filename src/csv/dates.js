@@ -1,5 +1,4 @@
-import { deburr } from 'lodash';
-
+import deburr from 'lodash/deburr';
 import { normalizeWidth } from './text';
 import { padTwoDigits } from './times';
 

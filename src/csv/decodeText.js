@@ -2,8 +2,8 @@ import { Buffer } from 'buffer';
 import chardet from 'chardet';
 // Keep iconv-lite below 1.0: later versions need TextDecoder, which Hermes lacks.
 import iconv from 'iconv-lite';
-import { range, times } from 'lodash';
-
+import range from 'lodash/range';
+import times from 'lodash/times';
 import { CsvError } from './CsvError';
 import { mapInSlices } from './timeSlicing';
 

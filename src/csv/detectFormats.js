@@ -1,5 +1,8 @@
-import { maxBy, partition, sumBy, uniq } from 'lodash';
-
+import maxBy from 'lodash/maxBy';
+import partition from 'lodash/partition';
+import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 import { DATE_FORMATS, parseDate, splitDateTime } from './dates';
 import { parseDuration } from './durations';
 import { FIELDS } from './fields';
@@ -12,7 +15,7 @@ import { forEachInSlices } from './timeSlicing';
  * @property {number} columnIndex
  * @property {'date' | 'number'} category
  * @property {string[]} candidates The plausible formats. More than one needs the user's answer.
- * @property {boolean} hasEvidence Whether the column has a cell that rules a format out.
+ * @property {boolean} hasEvidence Whether the column has a cell that only one format reads.
  * @property {{rowNumber: number, text: string}} [example] A cell that depends on the format.
  */
 
@@ -91,7 +94,7 @@ async function detectColumnFormat(table, columnIndex, syntax) {
     candidates: syntax.formats.filter(
       format => format === bestFormat || isCompeting(format),
     ),
-    hasEvidence: groups.some(group => !group.isAmbiguous),
+    hasEvidence: groups.some(group => group.formats.length === 1),
     example: (groups.find(group => group.isAmbiguous) ?? groups[0])?.example,
   };
 }
@@ -153,5 +156,28 @@ export function getDetectedFormats(detections) {
     detections
       .filter(({ candidates }) => candidates.length === 1)
       .map(({ columnIndex, candidates }) => [columnIndex, candidates[0]]),
+  );
+}
+
+/** Returns the `formats` that a cell or the user's answer established, rather than a default. */
+export function pickEstablishedFormats(formats, detections) {
+  const established = detections.filter(
+    ({ hasEvidence, candidates }) => hasEvidence || candidates.length > 1,
+  );
+  return pick(
+    formats,
+    established.map(({ columnIndex }) => columnIndex),
+  );
+}
+
+/** Returns the `formats` that answer a question about a column without evidence of its own. */
+export function pickApplicableFormats(formats, detections) {
+  const applicable = detections.filter(
+    ({ columnIndex, hasEvidence, candidates }) =>
+      !hasEvidence && candidates.includes(formats[columnIndex]),
+  );
+  return pick(
+    formats,
+    applicable.map(({ columnIndex }) => columnIndex),
   );
 }

@@ -1,5 +1,4 @@
-import { times } from 'lodash';
-
+import times from 'lodash/times';
 import { readLines } from '../../dev/testing/csv';
 
 const readDates = dates =>

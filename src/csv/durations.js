@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { multiplyDecimals, parseNumber } from './numbers';
 
 const CLOCK_DURATION = /^(?:(\d+):)?(\d+):([0-5]\d(?:[.,]\d+)?)$/;

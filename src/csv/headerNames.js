@@ -1,5 +1,4 @@
-import { mapValues } from 'lodash';
-
+import mapValues from 'lodash/mapValues';
 import { splitWords, toKeyword } from './text';
 
 // All words are in `toKeyword` form, in English, German, French and Spanish.

@@ -1,5 +1,4 @@
 import Big from 'big.js';
-
 import { normalizeWidth } from './text';
 
 export const NUMBER_FORMATS = ['decimalPoint', 'decimalComma'];

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { parseDuration } from './durations';
 import { multiplyDecimals, NUMBER_FORMATS, parseNumber } from './numbers';
 

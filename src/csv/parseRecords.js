@@ -1,6 +1,5 @@
-import { escapeRegExp } from 'lodash';
+import escapeRegExp from 'lodash/escapeRegExp';
 import Papa from 'papaparse';
-
 import { CsvError } from './CsvError';
 import { findMode } from './statistics';
 import { yieldToEventLoop } from './timeSlicing';

@@ -1,5 +1,4 @@
-import { sortBy } from 'lodash';
-
+import sortBy from 'lodash/sortBy';
 import { DATE_FIELD_BY_KIND, FIELDS, FIELDS_BY_KIND } from './fields';
 import { matchHeader, rankHeader } from './headerNames';
 import { profileColumns } from './profileColumns';

@@ -1,5 +1,5 @@
-import { max, times } from 'lodash';
-
+import max from 'lodash/max';
+import times from 'lodash/times';
 import { CsvError } from './CsvError';
 import { isDate, isFormattedDate } from './dates';
 import { decodeText } from './decodeText';

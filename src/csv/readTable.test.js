@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import { times } from 'lodash';
+import times from 'lodash/times';
 import Papa from 'papaparse';
-
 import { encodeLines } from '../../dev/testing/csv';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from './limits';
 import { hasExtraCells, readTable } from './readTable';

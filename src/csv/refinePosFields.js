@@ -1,5 +1,7 @@
-import { groupBy, sumBy, uniq, uniqBy } from 'lodash';
-
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import { assignField } from './fields';
 import { createWordMatcher } from './headerNames';
 import { parseNumber } from './numbers';

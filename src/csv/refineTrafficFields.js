@@ -11,7 +11,7 @@ const hasVisitorWord =
 const hasOtherMeasureWord =
   createWordMatcher(`out outs exit exits outgoing outbound aus raus
   austritte ausgange sortie sorties salida salidas occupancy belegung occupation ocupacion aforo
-  temp temperature temperatur temperatura rain humidity id nr code zip lat latitude lon lng
+  temp temperature temperatur temperatura rain humidity row id nr code zip lat latitude lon lng
   longitude year month week weekday day hour minute jahr monat woche kw tag stunde annee mois
   semaine jour heure ano mes semana dia hora sales revenue transactions umsatz ventes ventas
   conversion rate percent avg average dwell duration unique returning staff male female`);

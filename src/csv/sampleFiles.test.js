@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { readLines } from '../../dev/testing/csv';
 import { readCsvRows } from '../../scripts/readCsvRows';
 import { TEMPLATES } from './templates';

@@ -1,4 +1,4 @@
-import { maxBy } from 'lodash';
+import maxBy from 'lodash/maxBy';
 
 /** Returns the most frequent element of `values`, the first on a tie. */
 export function findMode(values) {

@@ -1,4 +1,5 @@
-import { deburr, words } from 'lodash';
+import deburr from 'lodash/deburr';
+import words from 'lodash/words';
 
 const NON_ASCII = /[^ -~]/;
 const MISSING_VALUE = /^(|-+|#?n\/?a|nan|null|none|undefined)$/i;

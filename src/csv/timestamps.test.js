@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import moment from 'moment';
-
 import { createTimestampReader } from './createTimestampReader';
 
 /** Reads a table of a date column and, where rows have two cells, a time column. */

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Import from '@/components/Import/Import';
 import Rules from '@/components/Rules/Rules';
 import StoreGroups from '@/components/StoreGroups/StoreGroups';
 import { ROUTES } from './routes';
@@ -14,6 +15,7 @@ export default function ManageNavigator() {
       tabBar={renderNoTabBar}
       screenOptions={{ headerShown: false }}
     >
+      <Section.Screen name={ROUTES.import} component={Import} />
       <Section.Screen name={ROUTES.storeGroups} component={StoreGroups} />
       <Section.Screen name={ROUTES.rules} component={Rules} />
     </Section.Navigator>

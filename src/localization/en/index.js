@@ -8,6 +8,7 @@ export default merge(
   require('./dateRange.json'),
   require('./events.json'),
   require('./recommendations.json'),
+  require('./import.json'),
   require('./signIn.json'),
   require('./storeGroups.json'),
   require('./stores.json'),

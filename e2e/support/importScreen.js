@@ -1,0 +1,48 @@
+const { expect } = require('@playwright/test');
+
+const KIND_LABELS = { traffic: 'Traffic', pos: 'POS' };
+
+async function openImport(page) {
+  await page.getByRole('tab', { name: 'Manage' }).click();
+  await page.getByRole('tab', { name: 'Import' }).click();
+}
+
+/** `content` is a Buffer or an array of lines. */
+async function chooseFile(page, kind, content) {
+  await page.getByRole('radio', { name: KIND_LABELS[kind] }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose CSV file' }).click();
+  const buffer = Buffer.isBuffer(content)
+    ? content
+    : Buffer.from(content.join('\n'));
+  await (
+    await fileChooser
+  ).setFiles({ name: `${kind}.csv`, mimeType: 'text/csv', buffer });
+}
+
+async function submitColumns(page) {
+  await page.getByRole('button', { name: /^Import [\d,]+ rows?$/ }).click();
+}
+
+async function expectRowCounts(page, acceptedCount, rejectedCount) {
+  const getCount = (label, count) =>
+    page.getByLabel(`${label}: ${count.toLocaleString('en-US')}`, {
+      exact: true,
+    });
+  await expect(getCount('Accepted', acceptedCount)).toBeVisible();
+  await expect(getCount('Rejected', rejectedCount)).toBeVisible();
+}
+
+async function expectRejectedRows(page, rowNumbers) {
+  await expect(page.locator('[role=row] > [role=cell]:first-child')).toHaveText(
+    rowNumbers.map(String),
+  );
+}
+
+module.exports = {
+  chooseFile,
+  expectRejectedRows,
+  expectRowCounts,
+  openImport,
+  submitColumns,
+};
