@@ -6,8 +6,10 @@ import (
 	"fmt"
 	"io"
 	"math"
+	"strings"
 
 	"github.com/abema/go-mp4"
+	"github.com/samber/lo"
 
 	"floorsight/server/internal/apperror"
 )
@@ -91,11 +93,8 @@ func (p *movieParser) visitBox(handle *mp4.ReadHandle) (any, error) {
 	if box.Size > uint64(p.content.Size())-box.Offset {
 		return nil, fmt.Errorf("%s box is truncated", box.Type)
 	}
-	path := ""
-	for _, boxType := range handle.Path {
-		path += "/" + boxType.String()
-	}
-	switch path {
+	boxTypes := lo.Map(handle.Path, func(boxType mp4.BoxType, _ int) string { return boxType.String() })
+	switch "/" + strings.Join(boxTypes, "/") {
 	case "/moov", "/moov/trak", "/moov/trak/mdia", "/moov/mvex", "/moof", "/moof/traf":
 		_, err := handle.Expand()
 		return nil, err
