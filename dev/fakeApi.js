@@ -4,10 +4,12 @@ import { createResponseError } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import { createAccountOperations } from './fakeOperations/accounts';
 import { createAreaOperations } from './fakeOperations/areas';
+import { createClipOperations, getSampleFileUrl } from './fakeOperations/clips';
 import { createEventOperations } from './fakeOperations/events';
 import { createImportOperations } from './fakeOperations/imports';
 import { createRecommendationOperations } from './fakeOperations/recommendations';
 import { createStoreOperations } from './fakeOperations/stores';
+import { createTransactionOperations } from './fakeOperations/transactions';
 
 /**
  * An in-memory API with the client's interface, for Jest. `state` holds the entities, and a
@@ -20,10 +22,12 @@ export function createFakeApi(state, responses = {}) {
   const operations = {
     ...createAccountOperations(state),
     ...createAreaOperations(state),
+    ...createClipOperations(state),
     ...createEventOperations(state),
     ...createImportOperations(state),
     ...createRecommendationOperations(state),
     ...createStoreOperations(state),
+    ...createTransactionOperations(state),
   };
 
   async function runOperation(name, params) {
@@ -45,6 +49,7 @@ export function createFakeApi(state, responses = {}) {
       (_operation, name) => params => runOperation(name, params),
     ),
     baseURL,
+    getFileUrl: fileId => getSampleFileUrl(state, fileId),
     getHeaders,
     setLanguage,
     setToken,

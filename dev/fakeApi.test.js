@@ -14,6 +14,7 @@ test('every client operation is in the OpenAPI document', () => {
   expect(undocumentedNames).toEqual([
     'baseURL',
     'getHeaders',
+    'getFileUrl',
     'setToken',
     'setLanguage',
   ]);

@@ -3,7 +3,10 @@ import GlyphIcon from '../GlyphIcon';
 import DateTimePicker from './DateTimePicker';
 import * as documents from './documents';
 import * as keychain from './keychain';
+import * as permissions from './permissions';
 import { shareCsvFile } from './shareCsvFile';
+import * as uploads from './uploads';
+import Video from './Video';
 
 export function createBrowserServices() {
   return {
@@ -14,6 +17,9 @@ export function createBrowserServices() {
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     Icon: GlyphIcon,
     keychain,
+    permissions,
     shareCsvFile,
+    uploads,
+    Video,
   };
 }

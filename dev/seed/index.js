@@ -1,4 +1,5 @@
 const { seedAreas } = require('./seedAreas');
+const { seedClips } = require('./seedClips');
 const { seedEvents } = require('./seedEvents');
 const { seedMembers } = require('./seedMembers');
 const { seedOrganisation } = require('./seedOrganisation');
@@ -12,6 +13,7 @@ const SEED_STEPS = [
   seedAreas,
   seedStoreGroups,
   seedRecentRecords,
+  seedClips,
   seedEvents,
 ];
 

@@ -1,4 +1,6 @@
-import { TextInput } from 'react-native';
+import uniqueId from 'lodash/uniqueId';
+import { useImperativeHandle, useState } from 'react';
+import { TextInput, View } from 'react-native';
 import GlyphIcon from '../GlyphIcon';
 
 /** A test picks a value by changing the text of `date-time-picker`. */
@@ -14,6 +16,13 @@ function DateTimePicker({ value, onChange, onClose }) {
       onChangeText={pickValue}
     />
   );
+}
+
+/** A test reads the props of `video`, with `lastSeekSec`, and fires its events. */
+function Video({ ref, ...props }) {
+  const [lastSeekSec, setLastSeekSec] = useState();
+  useImperativeHandle(ref, () => ({ seek: setLastSeekSec }));
+  return <View {...props} testID="video" lastSeekSec={lastSeekSec} />;
 }
 
 export function createFakeServices({ apiClient, session, locale }) {
@@ -37,6 +46,18 @@ export function createFakeServices({ apiClient, session, locale }) {
         storedSession = null;
       },
     },
+    permissions: {
+      requestFileAccess: jest.fn(async () => true),
+      openAppSettings: jest.fn(async () => {}),
+    },
     shareCsvFile: jest.fn(async () => {}),
+    uploads: {
+      sendFile: jest.fn(async () => ({
+        status: 201,
+        body: { fileId: uniqueId('upload-') },
+      })),
+      releaseFile: jest.fn(async () => {}),
+    },
+    Video,
   };
 }

@@ -23,6 +23,8 @@ const { paths, components } = YAML.parse(
 );
 const ajv = addFormats(new Ajv({ strict: false }));
 
+export const SCHEMAS = components.schemas;
+
 export const OPERATIONS_BY_ID = new Map(
   Object.values(paths)
     .flatMap(Object.values)

@@ -1,3 +1,4 @@
+const crypto = require('node:crypto');
 const { test: baseTest, expect } = require('@playwright/test');
 const { collectConsoleProblems, openSignedIn } = require('./browser');
 const { openMailbox } = require('./mailbox');
@@ -29,6 +30,18 @@ const test = baseTest.extend({
 
   mailbox: async ({ mailLogPath }, provide) => {
     await provide(openMailbox(mailLogPath));
+  },
+
+  /** Invites a member with `{role, storeIds, canViewVideo}` and returns their session. */
+  createMemberSession: async ({ organisation, mailbox }, provide) => {
+    const { api, hostname, password } = organisation;
+    await provide(async access => {
+      const email = `${crypto.randomUUID()}@${hostname}.example`;
+      await api.post('/members', { ...access, email });
+      const { text } = await mailbox.waitForMail(email);
+      const [code] = text.match(/^\w{4}-\w{4}-\w{4}$/m);
+      return api.post('/auth/redeem', { hostname, email, code, password });
+    });
   },
 
   context: async ({ context }, provide) => {

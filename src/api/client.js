@@ -18,6 +18,8 @@ export function createApiClient(baseURL) {
   return {
     baseURL,
     getHeaders,
+    getFileUrl: (fileId, fileName) =>
+      [baseURL, 'files', fileId, fileName].filter(Boolean).join('/'),
     setToken(newToken) {
       token = newToken;
     },
@@ -96,7 +98,24 @@ export function createApiClient(baseURL) {
 
     // Transactions
 
+    /** @returns {Promise<{items: Schemas['Transaction'][], nextCursor?: string}>} */
+    listTransactions: query => http.get('/transactions', query),
+    /** @returns {Promise<Schemas['TransactionSummary']>} */
+    getTransactionSummary: query => http.get('/transactions/summary', query),
+
     // Files and clips
+
+    /** @returns {Promise<Schemas['ClipIndex']>} */
+    getClipIndex: ({ storeId }) => http.get(`/stores/${storeId}/clip-index`),
+    /** @returns {Promise<{items: Schemas['MediaClip'][]}>} */
+    listClips: ({ storeId, ...query }) =>
+      http.get(`/stores/${storeId}/clips`, query),
+    /** @returns {Promise<Schemas['MediaClip']>} */
+    createClip: ({ storeId, ...body }) =>
+      http.post(`/stores/${storeId}/clips`, body),
+    /** @returns {Promise<Schemas['MediaClip']>} */
+    updateClip: ({ id, ...body }) => http.put(`/clips/${id}`, body),
+    deleteClip: ({ id }) => http.delete(`/clips/${id}`),
 
     // Events
 

@@ -55,6 +55,7 @@ export {
 export { default as Sparkline } from './Sparkline/Sparkline';
 export { Column, Divider, Row, Spacer } from './Stack/Stack';
 export { default as DateStepper } from './Stepper/DateStepper';
+export { default as Stepper } from './Stepper/Stepper';
 export { default as StoreLoader } from './StoreLoader/StoreLoader';
 export { default as StoreChecklist } from './StorePicker/StoreChecklist';
 export { default as StorePickerChip } from './StorePicker/StorePickerChip';
@@ -63,3 +64,4 @@ export { default as Text } from './Text/Text';
 export { default as ToastHost } from './Toast/ToastHost';
 export { default as Touchable } from './Touchable/Touchable';
 export { default as TrendChart } from './TrendChart/TrendChart';
+export { default as UploadProgress } from './UploadProgress/UploadProgress';

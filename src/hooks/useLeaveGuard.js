@@ -4,9 +4,9 @@ import { DiscardDialog } from '@/common';
 
 /**
  * Asks before a screen with unsaved changes is left. Render `discardDialog`, and call
- * `allowLeaving` before navigating away after a save.
+ * `allowLeaving` before navigating away after a save. `dialogProps` replace the dialog's texts.
  */
-export function useLeaveGuard(hasUnsavedChanges) {
+export function useLeaveGuard(hasUnsavedChanges, dialogProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isLeavingAllowed = useRef(false);
@@ -25,6 +25,7 @@ export function useLeaveGuard(hasUnsavedChanges) {
     },
     discardDialog: blockedAction && (
       <DiscardDialog
+        {...dialogProps}
         onDiscard={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

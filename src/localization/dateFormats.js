@@ -18,6 +18,8 @@ const OPTIONS_BY_STYLE = {
   shortWeekday: { weekday: 'short' },
   time12: { hour: 'numeric', minute: '2-digit' },
   time24: { hour: '2-digit', minute: '2-digit' },
+  seconds12: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
+  seconds24: { hour: '2-digit', minute: '2-digit', second: '2-digit' },
 };
 
 /**
@@ -62,6 +64,10 @@ export function createDateFormats(locale, t) {
     hour: hour => formats.clockTime(`${String(hour % 24).padStart(2, '0')}:00`),
     time: (instant, timeZone) =>
       formats.clockTime(moment.tz(instant, timeZone).format('HH:mm')),
+    timeWithSeconds: (instant, timeZone) =>
+      getDateFormat(has24HourClock ? 'seconds24' : 'seconds12').format(
+        moment.tz(instant, timeZone).utc(true).toDate(),
+      ),
     dateTime: (instant, timeZone, style = 'long') =>
       `${formats.date(getLocalDate(instant, timeZone), style)}, ${formats.time(instant, timeZone)}`,
     /** "25 minutes ago". */

@@ -57,6 +57,11 @@ export function createNumberFormats(locale, t) {
       const digits = formatDecimal(Math.abs(scaledValue), { maxDigitCount: 1 });
       return unit ? text.replace(digits, t(unit.key, { value: digits })) : text;
     },
+    /** "0.5 MB" or "182 MB". */
+    fileSize: byteCount =>
+      t('units.megabytes', {
+        value: formats.number(byteCount / 1e6, byteCount < 1e7 ? 1 : 0),
+      }),
     /** "36s", "1m 07s" or "2h 05m". */
     duration(durationSec) {
       const secondCount = Math.round(durationSec);

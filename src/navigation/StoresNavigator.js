@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import StoreDashboard from '@/components/StoreDashboard/StoreDashboard';
 import StoreList from '@/components/StoreList/StoreList';
 import StoreSetup from '@/components/StoreSetup/StoreSetup';
+import Transactions from '@/components/Transactions/Transactions';
+import Video from '@/components/Video/Video';
 import { ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -12,6 +14,8 @@ export default function StoresNavigator() {
       <Stack.Screen name={ROUTES.storeList} component={StoreList} />
       <Stack.Screen name={ROUTES.storeSetup} component={StoreSetup} />
       <Stack.Screen name={ROUTES.storeDashboard} component={StoreDashboard} />
+      <Stack.Screen name={ROUTES.transactions} component={Transactions} />
+      <Stack.Screen name={ROUTES.video} component={Video} />
     </Stack.Navigator>
   );
 }

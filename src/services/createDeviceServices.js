@@ -5,7 +5,10 @@ import { createApiClient } from '@/api/client';
 import DateTimePicker from './DateTimePicker';
 import * as documents from './documents';
 import * as keychain from './keychain';
+import * as permissions from './permissions';
 import { shareCsvFile } from './shareCsvFile';
+import * as uploads from './uploads';
+import Video from './Video';
 
 export function createDeviceServices() {
   return {
@@ -16,6 +19,9 @@ export function createDeviceServices() {
     getTimeZone,
     Icon,
     keychain,
+    permissions,
     shareCsvFile,
+    uploads,
+    Video,
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from './ConfirmDialog';
 
-export default function DiscardDialog({ onDiscard, onClose }) {
+export default function DiscardDialog({ onDiscard, ...dialogProps }) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
@@ -12,7 +12,7 @@ export default function DiscardDialog({ onDiscard, onClose }) {
       cancelLabel={t('feedback.keepEditing')}
       requiresNetwork={false}
       onConfirm={onDiscard}
-      onClose={onClose}
+      {...dialogProps}
     />
   );
 }

@@ -1,10 +1,43 @@
-import { ImportButton, Row } from '@/common';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button, Row } from '@/common';
+import { ROUTES } from '@/navigation/routes';
+import { selectCanViewVideo } from '@/store/session/sessionSlice';
+import styles from './styles';
+
+function StoreLink({ routeName, params, ...buttonProps }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      {...buttonProps}
+      variant="secondary"
+      style={styles.storeLink}
+      onPress={() => navigation.navigate(routeName, params)}
+    />
+  );
+}
 
 /** The buttons that lead from a store's dashboard to its other screens. */
-export default function StoreLinks({ store }) {
+export default function StoreLinks({ store: { id: storeId }, date }) {
+  const { t } = useTranslation();
+  const canViewVideo = useSelector(selectCanViewVideo);
   return (
     <Row wrap>
-      <ImportButton storeId={store.id} />
+      <StoreLink
+        icon="receipt-text-outline"
+        label={t('transactions.title')}
+        routeName={ROUTES.transactions}
+        params={{ storeId, date }}
+      />
+      {canViewVideo && (
+        <StoreLink
+          icon="video-outline"
+          label={t('video.title')}
+          routeName={ROUTES.video}
+          params={{ storeId }}
+        />
+      )}
     </Row>
   );
 }

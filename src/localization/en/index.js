@@ -13,4 +13,7 @@ export default merge(
   require('./storeGroups.json'),
   require('./stores.json'),
   require('./storeSetup.json'),
+  require('./transactions.json'),
+  require('./upload.json'),
+  require('./video.json'),
 );

@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { Card, CardHeader } from '@/common';
+import { useFormat } from '@/hooks/useFormat';
+import {
+  getPageItems,
+  useListTransactionsInfiniteQuery,
+} from '@/store/transactions/transactionsApi';
+import { describeClip, getClipPosition } from '@/utils/clips';
+import ClipActions from './ClipActions';
+import ClipReceipts from './ClipReceipts';
+import ClipTimeline from './ClipTimeline';
+import { usePlayback } from './usePlayback';
+import VideoPlayer from './VideoPlayer/VideoPlayer';
+
+/** The player and the details of the selected clip. Key it by the clip's id. */
+export default function ClipViewer({ store, browser }) {
+  const format = useFormat();
+  const { clip } = browser;
+  const playback = usePlayback(browser);
+  const receiptsQuery = useListTransactionsInfiniteQuery({
+    storeId: store.id,
+    clipId: clip.id,
+  });
+  const receipts = useMemo(
+    () =>
+      getPageItems(receiptsQuery.data)
+        .map(receipt => ({
+          ...receipt,
+          positionSec: getClipPosition(clip, receipt.time),
+        }))
+        .reverse(),
+    [clip, receiptsQuery.data],
+  );
+
+  return (
+    <>
+      <VideoPlayer
+        store={store}
+        clip={clip}
+        playback={playback}
+        markerPositionsSec={receipts.map(receipt => receipt.positionSec)}
+      />
+      <Card gap="sm">
+        <CardHeader
+          title={describeClip(clip, store.timeZone, format)}
+          subtitle={`${format.duration(clip.durationSec)} · ${format.fileSize(clip.sizeBytes)}`}
+        >
+          <ClipActions
+            store={store}
+            browser={browser}
+            hasReceipts={receipts.length > 0}
+          />
+        </CardHeader>
+        {receiptsQuery.data && (
+          <ClipReceipts store={store} receipts={receipts} playback={playback} />
+        )}
+        <ClipTimeline
+          clips={browser.cameraClips}
+          selectedId={clip.id}
+          timeZone={store.timeZone}
+        />
+      </Card>
+    </>
+  );
+}
