@@ -214,7 +214,7 @@ describe('access', () => {
   test('the dashboard has no Video link without the video permission', async () => {
     await renderApp({ member: buildManager(false), stores: [buildStore()] });
 
-    await pressControl(/^Harbor Mall/);
+    await pressControl(/Harbor Mall/);
 
     expect(
       screen.getByRole('button', { name: /^(Transactions|Video)$/ }),
