@@ -39,6 +39,12 @@ export default function Video({
     }
   }, [isFullscreen]);
 
+  useEffect(() => {
+    element.current.onfullscreenchange = ({ target }) =>
+      !document.fullscreenElement &&
+      onExitFullscreen({ isPlaying: !target.paused });
+  }, [onExitFullscreen]);
+
   return (
     <video
       ref={element}
@@ -50,10 +56,6 @@ export default function Video({
       onTimeUpdate={({ target }) => onProgress(target.currentTime)}
       onEnded={onEnd}
       onError={onError}
-      onFullscreenChange={({ target }) =>
-        !document.fullscreenElement &&
-        onExitFullscreen({ isPlaying: !target.paused })
-      }
     />
   );
 }
