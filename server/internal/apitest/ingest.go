@@ -3,9 +3,6 @@ package apitest
 import (
 	"net/http"
 	"testing"
-	"time"
-
-	"github.com/stretchr/testify/require"
 )
 
 // NewImportInput returns the body of POST /imports.
@@ -32,14 +29,13 @@ func (c Client) RunImport(t testing.TB, input Object) Response {
 // WaitForImport polls a job until it is done or failed, and returns it.
 func (c Client) WaitForImport(t testing.TB, jobID string) Response {
 	t.Helper()
-	for deadline := time.Now().Add(2 * time.Minute); ; time.Sleep(50 * time.Millisecond) {
-		job := c.Get(t, "/imports/"+jobID).RequireStatus(t, http.StatusOK)
+	var job Response
+	WaitUntil(t, "the import job is finished", func() bool {
+		job = c.Get(t, "/imports/"+jobID).RequireStatus(t, http.StatusOK)
 		status := job.GetField("status").String()
-		if status == "done" || status == "failed" {
-			return job
-		}
-		require.True(t, time.Now().Before(deadline), "import job still has status %s", status)
-	}
+		return status == "done" || status == "failed"
+	})
+	return job
 }
 
 // CreateAPIKey creates an API key for storeIDs and returns a client that sends it.

@@ -88,7 +88,7 @@ func (s *Service) CreateImport(ctx context.Context, scope access.Scope, jobID uu
 	if utf8.RuneCountInString(input.FileName) > maxFileNameLength {
 		return ImportJob{}, apperror.NewForField(apperror.Invalid, "fileName", "invalidValue", "fileName exceeds %d characters", maxFileNameLength)
 	}
-	rows, err := decodeInput(input.RowsInput)
+	rowCount, err := validateInput(input.RowsInput)
 	if err != nil {
 		return ImportJob{}, err
 	}
@@ -102,7 +102,7 @@ func (s *Service) CreateImport(ctx context.Context, scope access.Scope, jobID uu
 		Kind:            input.Kind,
 		FileName:        input.FileName,
 		ReplaceExisting: input.ReplaceExisting,
-		RowCount:        len(rows),
+		RowCount:        rowCount,
 		CreatedAt:       s.Now(),
 		Status:          Parsing,
 	}

@@ -98,13 +98,9 @@ func (s *Service) runImport(ctx context.Context, tx *gorm.DB, job *ImportJob) er
 	if claim := tx.Clauses(clause.Returning{}).Delete(&payload); claim.Error != nil || claim.RowsAffected == 0 {
 		return claim.Error
 	}
-	rows, err := decodeRows(payload.RowsJSON)
-	if err != nil {
-		return err
-	}
 
 	s.reportStatus(ctx, job.ID, Validating)
-	records, result, err := validateRows(ctx, tx, store, job.Kind, rows)
+	records, result, err := validateRows(ctx, tx, store, job.Kind, payload.RowsJSON)
 	if err != nil {
 		return err
 	}

@@ -1,19 +1,25 @@
 package ingest
 
 import (
+	"iter"
+	"slices"
+
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/samber/lo"
 
 	"floorsight/server/internal/calendar"
 )
 
+var lineFieldNames = []string{"sku", "name", "qty", "amount"}
+
 // posRow is a parsed POS row: a whole receipt, or one line of a receipt.
 type posRow struct {
 	recordTime
-	source *row
-	err    *RowError
+	rowPosition
+	err *RowError
 	// hasReceiptKey is false when an error hides the row's date or register.
 	hasReceiptKey bool
+	hasLineCells  bool
 
 	receiptNo         string
 	register          string
@@ -33,47 +39,47 @@ type receiptKey struct {
 	register  string
 }
 
-func parsePOSRows(rules storeRules, rows []*row) []*posRow {
-	return lo.Map(rows, func(source *row, _ int) *posRow { return parsePOSRow(rules, source) })
+func parsePOSRows(rules storeRules, rows iter.Seq[*row]) (parsedRows []*posRow) {
+	for source := range rows {
+		parsedRows = append(parsedRows, parsePOSRow(rules, source))
+	}
+	return parsedRows
 }
 
 func parsePOSRow(rules storeRules, source *row) *posRow {
 	parser := newRowParser(rules, source)
-	parser.requireValue("receiptNo", source.ReceiptNo)
+	parser.requireValue("receiptNo")
 	parsed := &posRow{
-		source:    source,
-		receiptNo: parser.parseText("receiptNo", source.ReceiptNo),
-		register:  parser.parseText("register", source.Register),
-		qty:       1,
+		rowPosition: source.rowPosition,
+		receiptNo:   parser.parseText("receiptNo"),
+		register:    parser.parseText("register"),
+		qty:         1,
 	}
-	if times := parser.parseTimes("time", source.Time); parser.err == nil {
+	if times := parser.parseTimes("time"); parser.err == nil {
 		parsed.recordTime, parsed.hasReceiptKey = times[0], true
 	}
 
-	parsed.totalThousandths = parser.parseAmount("total", source.Total)
+	parsed.totalThousandths = parser.parseAmount("total")
 	if parsed.totalThousandths.Int64 < 0 {
-		parser.rejectRow(codeRefund, "total", source.Total)
+		parser.rejectRow(codeRefund, "total")
 	}
-	parsed.itemCount = parser.parseCount("itemCount", source.ItemCount, codeRefund)
-	if qty := parser.parseCount("qty", source.Qty, codeRefund); qty.Valid {
+	parsed.itemCount = parser.parseCount("itemCount", codeRefund)
+	if qty := parser.parseCount("qty", codeRefund); qty.Valid {
 		parsed.qty = qty.Int64
 	}
-	parsed.amountThousandths = parser.parseAmount("amount", source.Amount)
-	parsed.sku = parser.parseText("sku", source.SKU)
-	parsed.name = parser.parseText("name", source.Name)
+	parsed.amountThousandths = parser.parseAmount("amount")
+	parsed.sku = parser.parseText("sku")
+	parsed.name = parser.parseText("name")
 	parsed.areaID = parser.parseArea()
+	parsed.hasLineCells = slices.ContainsFunc(lineFieldNames, func(field string) bool { return source.getCell(field) != "" })
 	parsed.err = parser.err
 	return parsed
-}
-
-func (r *posRow) hasLineCells() bool {
-	return r.source.SKU != "" || r.source.Name != "" || r.source.Qty != "" || r.source.Amount != ""
 }
 
 // setError rejects the row with cause, unless it has an error already.
 func (r *posRow) setError(cause RowError) {
 	if r.err == nil {
-		r.err = newRowError(r.source, cause)
+		r.err = newRowError(r.rowPosition, cause)
 	}
 }
 

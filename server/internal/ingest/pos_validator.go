@@ -2,6 +2,7 @@ package ingest
 
 import (
 	"slices"
+	"strconv"
 
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/samber/lo"
@@ -31,7 +32,7 @@ type receiptLine struct {
 // storedReceiptNos lists the receipt numbers that the store has already.
 func validateReceipts(rows []*posRow, storedReceiptNos []string) (receipts, []RowError) {
 	var groups [][]*posRow
-	if slices.ContainsFunc(rows, (*posRow).hasLineCells) {
+	if slices.ContainsFunc(rows, func(parsed *posRow) bool { return parsed.hasLineCells }) {
 		groups = groupLines(rows)
 	} else {
 		groups = slices.Collect(slices.Chunk(rows, 1))
@@ -46,7 +47,7 @@ func validateReceipts(rows []*posRow, storedReceiptNos []string) (receipts, []Ro
 			rejectGroup(group, RowError{Code: codeDuplicateReceipt, Field: "receiptNo", Value: candidate.receiptNo, OtherRow: otherRow})
 		}
 		if group[0].err == nil {
-			rowNumbersByReceiptNo[candidate.receiptNo] = group[0].source.Number
+			rowNumbersByReceiptNo[candidate.receiptNo] = group[0].number
 			accepted = append(accepted, candidate)
 		}
 	}
@@ -71,7 +72,7 @@ func buildReceipt(group []*posRow) receipt {
 		itemCount:        first.itemCount,
 	}
 	for _, line := range group {
-		if line.hasLineCells() {
+		if line.hasLineCells {
 			built.lines = append(built.lines, receiptLine{SKU: line.sku, Name: line.name, Qty: line.qty, AmountThousandths: line.amountThousandths})
 		}
 	}
@@ -79,7 +80,7 @@ func buildReceipt(group []*posRow) receipt {
 		built.itemCount = pgtype.Int8{Int64: lo.SumBy(built.lines, func(line receiptLine) int64 { return line.Qty }), Valid: true}
 	}
 	if built.itemCount.Int64 > maxCount {
-		rejectGroup(group, RowError{Code: codeNumberTooLarge, Field: "qty", Value: decimal.NewFromInt(built.itemCount.Int64).String()})
+		rejectGroup(group, RowError{Code: codeNumberTooLarge, Field: "qty", Value: strconv.FormatInt(built.itemCount.Int64, 10)})
 	}
 	return built
 }
@@ -94,7 +95,7 @@ func resolveTotal(group []*posRow) int64 {
 	total := rowsWithTotal[0].totalThousandths
 	if conflicting, ok := lo.Find(rowsWithTotal, func(line *posRow) bool { return line.totalThousandths != total }); ok {
 		for _, line := range rowsWithTotal {
-			line.setError(RowError{Code: codeConflictingTotal, Field: "total", Value: string(line.source.Total)})
+			line.setError(RowError{Code: codeConflictingTotal, Field: "total", Value: formatThousandths(line.totalThousandths.Int64)})
 		}
 		rejectOtherLines(group, conflicting)
 	}
@@ -103,14 +104,14 @@ func resolveTotal(group []*posRow) int64 {
 
 func sumAmounts(group []*posRow) int64 {
 	if incomplete, ok := lo.Find(group, func(line *posRow) bool { return !line.amountThousandths.Valid }); ok {
-		isLine := len(group) > 1 || incomplete.hasLineCells()
+		isLine := len(group) > 1 || incomplete.hasLineCells
 		incomplete.setError(RowError{Code: codeMissingValue, Field: lo.Ternary(isLine, "amount", "total")})
 		rejectOtherLines(group, incomplete)
 	}
 	sum := lo.SumBy(group, func(line *posRow) int64 { return line.amountThousandths.Int64 })
 	if sum < 0 || sum > maxAmount*1000 {
 		code := lo.Ternary(sum < 0, codeRefund, codeNumberTooLarge)
-		rejectGroup(group, RowError{Code: code, Field: "amount", Value: decimal.New(sum, -thousandthsDigitCount).String()})
+		rejectGroup(group, RowError{Code: code, Field: "amount", Value: formatThousandths(sum)})
 	}
 	return sum
 }
@@ -129,11 +130,15 @@ func selectReceiptArea(group []*posRow) pgtype.UUID {
 }
 
 func rejectOtherLines(group []*posRow, invalid *posRow) {
-	rejectGroup(group, RowError{Code: codeOtherLineRejected, Field: "receiptNo", Value: invalid.receiptNo, OtherRow: invalid.source.Number})
+	rejectGroup(group, RowError{Code: codeOtherLineRejected, Field: "receiptNo", Value: invalid.receiptNo, OtherRow: invalid.number})
 }
 
 func rejectGroup(group []*posRow, cause RowError) {
 	for _, line := range group {
 		line.setError(cause)
 	}
+}
+
+func formatThousandths(thousandths int64) string {
+	return decimal.New(thousandths, -thousandthsDigitCount).String()
 }

@@ -38,7 +38,7 @@ func (records receipts) writeRecords(tx *gorm.DB, storeID uuid.UUID, _ writeOpti
 	if err != nil {
 		return fmt.Errorf("encode receipt lines: %w", err)
 	}
-	err = tx.Exec(insertReceiptsSQL, storeID,
+	err = execBulkWrite(tx, insertReceiptsSQL, storeID,
 		selectColumn(records, func(record receipt) time.Time { return record.instant }),
 		selectColumn(records, func(record receipt) time.Time { return record.localTime }),
 		selectColumn(records, func(record receipt) bool { return record.hasOffset }),
@@ -48,7 +48,7 @@ func (records receipts) writeRecords(tx *gorm.DB, storeID uuid.UUID, _ writeOpti
 		selectColumn(records, func(record receipt) int64 { return record.totalThousandths }),
 		selectColumn(records, func(record receipt) pgtype.Int8 { return record.itemCount }),
 		database.NewArray(linesColumn),
-	).Error
+	)
 	if err != nil {
 		return fmt.Errorf("insert receipts: %w", err)
 	}

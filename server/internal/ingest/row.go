@@ -1,94 +1,98 @@
 package ingest
 
 import (
-	"bytes"
-	"encoding/json"
-	"errors"
+	"iter"
+	"slices"
 	"strconv"
 	"strings"
+
+	"github.com/tidwall/gjson"
 
 	"floorsight/server/internal/apperror"
 )
 
 const maxRowCount = 50_000
 
-// cell is the trimmed text of one value. An absent value and an empty one are the same.
-type cell string
+var fieldNames = [...]string{
+	"periodStart", "visitorsIn", "avgDwellSec", "sensor", "area",
+	"receiptNo", "time", "total", "itemCount", "register", "sku", "name", "qty", "amount",
+	"parseError", "parseErrorField",
+}
 
-// UnmarshalJSON accepts any JSON value, so that a wrong type rejects one row and not the request.
-func (c *cell) UnmarshalJSON(value []byte) error {
-	text := string(value)
-	switch {
-	case text == "null":
-		text = ""
-	case text[0] == '"':
-		if err := json.Unmarshal(value, &text); err != nil {
-			return err
-		}
-	case strings.ContainsAny(text, "eE"):
-		if number, err := strconv.ParseFloat(text, 64); err == nil {
-			text = strconv.FormatFloat(number, 'f', -1, 64)
-		}
-	}
-	*c = cell(strings.TrimSpace(text))
-	return nil
+// rowPosition identifies a row in its request.
+type rowPosition struct {
+	// number is the row number that a spreadsheet shows. Several rows can share it.
+	number int
+	index  int
 }
 
 // row is one element of a request's rows, before validation.
 type row struct {
-	// Number is the row number that a spreadsheet shows. Several rows can share it.
-	Number          int  `json:"row"`
-	ParseError      cell `json:"parseError"`
-	ParseErrorField cell `json:"parseErrorField"`
-	Area            cell `json:"area"`
-
-	PeriodStart cell `json:"periodStart"`
-	VisitorsIn  cell `json:"visitorsIn"`
-	AvgDwellSec cell `json:"avgDwellSec"`
-	Sensor      cell `json:"sensor"`
-
-	ReceiptNo cell `json:"receiptNo"`
-	Time      cell `json:"time"`
-	Total     cell `json:"total"`
-	ItemCount cell `json:"itemCount"`
-	Register  cell `json:"register"`
-	SKU       cell `json:"sku"`
-	Name      cell `json:"name"`
-	Qty       cell `json:"qty"`
-	Amount    cell `json:"amount"`
-
-	index int
+	rowPosition
+	// cells is in the order of fieldNames, which is smaller and faster than a map per row.
+	cells [len(fieldNames)]string
 }
 
-// getUnparsedCell returns the date or number cell that ParseErrorField names.
-func (r *row) getUnparsedCell() cell {
-	return map[cell]cell{
-		"periodStart": r.PeriodStart, "visitorsIn": r.VisitorsIn, "avgDwellSec": r.AvgDwellSec,
-		"time": r.Time, "total": r.Total, "itemCount": r.ItemCount, "qty": r.Qty, "amount": r.Amount,
-	}[r.ParseErrorField]
+// getCell returns a field's trimmed text, which is "" for an absent value.
+func (r *row) getCell(field string) string {
+	if fieldIndex := slices.Index(fieldNames[:], field); fieldIndex >= 0 {
+		return r.cells[fieldIndex]
+	}
+	return ""
 }
 
-// decodeRows decodes a JSON array of 1 to maxRowCount rows. It stops at the first row past
-// the limit, so the limit also bounds its time and memory.
-func decodeRows(rowsJSON []byte) ([]*row, error) {
-	decoder := json.NewDecoder(bytes.NewReader(rowsJSON))
-	if token, err := decoder.Token(); err != nil || token != json.Delim('[') {
-		return nil, apperror.NewForField(apperror.Invalid, "rows", "invalidValue", "rows must be an array")
+// countRows checks that rowsJSON is an array of 1 to maxRowCount objects. It stops at the
+// first element past the limit.
+func countRows(rowsJSON []byte) (rowCount int, err error) {
+	array := gjson.ParseBytes(rowsJSON)
+	if !array.IsArray() {
+		return 0, apperror.NewForField(apperror.Invalid, "rows", "invalidValue", "rows must be an array")
 	}
-	var rows []*row
-	for decoder.More() {
-		if len(rows) == maxRowCount {
-			return nil, apperror.NewForField(apperror.TooLarge, "rows", "tooManyRows", "rows has more than %d elements", maxRowCount)
+	for _, element := range array.ForEach {
+		if !element.IsObject() {
+			return 0, apperror.NewForField(apperror.Invalid, "rows", "invalidValue", "rows[%d] must be an object", rowCount)
 		}
-		decoded := &row{Number: len(rows) + 1, index: len(rows)}
-		if err := decoder.Decode(decoded); err != nil {
-			return nil, errors.Join(apperror.NewForField(apperror.Invalid, "rows", "invalidValue",
-				"rows[%d] must be an object whose row is an integer", len(rows)), err)
+		if rowCount++; rowCount > maxRowCount {
+			return 0, apperror.NewForField(apperror.TooLarge, "rows", "tooManyRows", "rows has more than %d elements", maxRowCount)
 		}
-		rows = append(rows, decoded)
 	}
-	if len(rows) == 0 {
-		return nil, apperror.NewForField(apperror.Invalid, "rows", "noRows", "rows is empty")
+	if rowCount == 0 {
+		return 0, apperror.NewForField(apperror.Invalid, "rows", "noRows", "rows is empty")
 	}
-	return rows, nil
+	return rowCount, nil
+}
+
+// decodeRows decodes an array that countRows accepted. gjson is several times faster than
+// encoding/json here, because it allocates nothing per cell.
+func decodeRows(rowsJSON []byte) iter.Seq[*row] {
+	return func(yield func(*row) bool) {
+		gjson.ParseBytes(rowsJSON).ForEach(func(index, object gjson.Result) bool {
+			return yield(decodeRow(object, int(index.Num)))
+		})
+	}
+}
+
+func decodeRow(object gjson.Result, index int) *row {
+	decoded := &row{rowPosition: rowPosition{number: index + 1, index: index}}
+	for key, value := range object.ForEach {
+		if fieldIndex := slices.Index(fieldNames[:], key.Str); fieldIndex >= 0 {
+			decoded.cells[fieldIndex] = formatCell(value)
+		} else if key.Str == "row" && value.Int() > 0 {
+			decoded.number = int(value.Int())
+		}
+	}
+	return decoded
+}
+
+// formatCell accepts any JSON value, so that a wrong type rejects one row and not the request.
+func formatCell(value gjson.Result) string {
+	switch {
+	case value.Type != gjson.Number:
+		return strings.TrimSpace(value.String())
+	case strings.ContainsAny(value.Raw, "eE"):
+		return strconv.FormatFloat(value.Num, 'f', -1, 64)
+	default:
+		// The literal is exact, and its float64 value is not.
+		return value.Raw
+	}
 }

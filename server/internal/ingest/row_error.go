@@ -58,11 +58,11 @@ type RowError struct {
 	OtherRow int `json:"otherRow,omitempty"`
 }
 
-// newRowError returns cause as the error of row source, with client-supplied text truncated.
-func newRowError(source *row, cause RowError) *RowError {
+// newRowError returns cause as the error of the row at position, with client-supplied text truncated.
+func newRowError(position rowPosition, cause RowError) *RowError {
 	return &RowError{
-		Row:      source.Number,
-		Index:    source.index,
+		Row:      position.number,
+		Index:    position.index,
 		Code:     truncateText(cause.Code),
 		Field:    truncateText(cause.Field),
 		Value:    truncateText(cause.Value),

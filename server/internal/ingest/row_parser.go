@@ -1,7 +1,6 @@
 package ingest
 
 import (
-	"regexp"
 	"strings"
 	"time"
 	"unicode/utf8"
@@ -23,8 +22,6 @@ const (
 
 	thousandthsDigitCount = 3
 )
-
-var decimalPattern = regexp.MustCompile(`^[+-]?(\d+\.?\d*|\.\d+)$`)
 
 // storeRules holds the store's settings that validation depends on.
 type storeRules struct {
@@ -66,56 +63,56 @@ type rowParser struct {
 
 func newRowParser(rules storeRules, source *row) rowParser {
 	parser := rowParser{storeRules: rules, row: source}
-	if source.ParseError != "" {
-		parser.rejectRow(string(source.ParseError), string(source.ParseErrorField), source.getUnparsedCell())
+	if code := source.getCell("parseError"); code != "" {
+		parser.rejectRow(code, source.getCell("parseErrorField"))
 	}
 	return parser
 }
 
-func (p *rowParser) rejectRow(code, field string, value cell) {
+func (p *rowParser) rejectRow(code, field string) {
 	if p.err == nil {
-		p.err = newRowError(p.row, RowError{Code: code, Field: field, Value: string(value)})
+		p.err = newRowError(p.row.rowPosition, RowError{Code: code, Field: field, Value: p.row.getCell(field)})
 	}
 }
 
-func (p *rowParser) requireValue(field string, value cell) {
-	if value == "" {
-		p.rejectRow(codeMissingValue, field, value)
+func (p *rowParser) requireValue(field string) {
+	if p.row.getCell(field) == "" {
+		p.rejectRow(codeMissingValue, field)
 	}
 }
 
-func (p *rowParser) parseText(field string, value cell) string {
-	text := string(value)
+func (p *rowParser) parseText(field string) string {
+	text := p.row.getCell(field)
 	if utf8.RuneCountInString(text) > maxTextLength || strings.ContainsRune(text, 0) || !utf8.ValidString(text) {
-		p.rejectRow(codeInvalidText, field, value)
+		p.rejectRow(codeInvalidText, field)
 		return ""
 	}
 	return text
 }
 
 func (p *rowParser) parseArea() pgtype.UUID {
-	name := p.parseText("area", p.row.Area)
+	name := p.parseText("area")
 	if name == "" {
 		return pgtype.UUID{}
 	}
 	areaID, ok := p.areaIDsByNameKey[retailstore.NormalizeName(name)]
 	if !ok {
-		p.rejectRow(codeUnknownArea, "area", p.row.Area)
+		p.rejectRow(codeUnknownArea, "area")
 	}
 	return areaID
 }
 
 // parseTimes returns the times that a required cell can mean: one, or two in the hour that
 // DST repeats, the earlier first.
-func (p *rowParser) parseTimes(field string, value cell) []recordTime {
-	p.requireValue(field, value)
-	parsed, ok := parseTimestamp(string(value))
+func (p *rowParser) parseTimes(field string) []recordTime {
+	p.requireValue(field)
+	parsed, ok := parseTimestamp(p.row.getCell(field))
 	if !ok {
-		p.rejectRow(codeInvalidDate, field, value)
+		p.rejectRow(codeInvalidDate, field)
 		return nil
 	}
 	if year := parsed.value.Year(); year < minYear || year > maxYear {
-		p.rejectRow(codeDateOutOfRange, field, value)
+		p.rejectRow(codeDateOutOfRange, field)
 		return nil
 	}
 	var times []recordTime
@@ -123,7 +120,7 @@ func (p *rowParser) parseTimes(field string, value cell) []recordTime {
 		times = append(times, recordTime{instant: instant, localTime: p.timeZone.GetWallClock(instant), hasOffset: parsed.hasOffset})
 	}
 	if len(times) == 0 {
-		p.rejectRow(codeSkippedLocalTime, field, value)
+		p.rejectRow(codeSkippedLocalTime, field)
 	}
 	return times
 }
@@ -141,14 +138,14 @@ func (p *rowParser) findInstants(parsed timestamp) []time.Time {
 }
 
 // parseCount parses an integer of 0 or more, and rejects a negative number with negativeCode.
-func (p *rowParser) parseCount(field string, value cell, negativeCode string) pgtype.Int8 {
-	number, ok := p.parseDecimal(field, value, maxCount, codeInvalidCount)
+func (p *rowParser) parseCount(field, negativeCode string) pgtype.Int8 {
+	number, ok := p.parseDecimal(field, maxCount, codeInvalidCount)
 	switch {
 	case !ok:
 	case number.IsNegative():
-		p.rejectRow(negativeCode, field, value)
+		p.rejectRow(negativeCode, field)
 	case !number.IsInteger():
-		p.rejectRow(codeInvalidCount, field, value)
+		p.rejectRow(codeInvalidCount, field)
 	default:
 		return pgtype.Int8{Int64: number.IntPart(), Valid: true}
 	}
@@ -157,39 +154,49 @@ func (p *rowParser) parseCount(field string, value cell, negativeCode string) pg
 
 // parseDwell returns avgDwellSec in milliseconds.
 func (p *rowParser) parseDwell() pgtype.Int8 {
-	seconds, ok := p.parseDecimal("avgDwellSec", p.row.AvgDwellSec, maxDwellSec, codeInvalidNumber)
+	seconds, ok := p.parseDecimal("avgDwellSec", maxDwellSec, codeInvalidNumber)
 	if !ok {
 		return pgtype.Int8{}
 	}
 	if seconds.IsNegative() {
-		p.rejectRow(codeNegativeNumber, "avgDwellSec", p.row.AvgDwellSec)
+		p.rejectRow(codeNegativeNumber, "avgDwellSec")
 	}
 	return convertToThousandths(seconds, thousandthsDigitCount)
 }
 
 // parseAmount returns a signed amount in thousandths, rounded to the currency's precision.
-func (p *rowParser) parseAmount(field string, value cell) pgtype.Int8 {
-	amount, ok := p.parseDecimal(field, value, maxAmount, codeInvalidNumber)
+func (p *rowParser) parseAmount(field string) pgtype.Int8 {
+	amount, ok := p.parseDecimal(field, maxAmount, codeInvalidNumber)
 	if !ok {
 		return pgtype.Int8{}
 	}
 	return convertToThousandths(amount, p.amountDigitCount)
 }
 
-func (p *rowParser) parseDecimal(field string, value cell, maxMagnitude int64, invalidCode string) (decimal.Decimal, bool) {
-	if value == "" {
+func (p *rowParser) parseDecimal(field string, maxMagnitude int64, invalidCode string) (decimal.Decimal, bool) {
+	text := p.row.getCell(field)
+	if text == "" {
 		return decimal.Zero, false
 	}
-	if len(value) > maxTextLength || !decimalPattern.MatchString(string(value)) {
-		p.rejectRow(invalidCode, field, value)
+	if len(text) > maxTextLength || !isPlainDecimal(text) {
+		p.rejectRow(invalidCode, field)
 		return decimal.Zero, false
 	}
-	number := decimal.RequireFromString(string(value))
+	number := decimal.RequireFromString(text)
 	if number.Abs().GreaterThan(decimal.NewFromInt(maxMagnitude)) {
-		p.rejectRow(codeNumberTooLarge, field, value)
+		p.rejectRow(codeNumberTooLarge, field)
 		return decimal.Zero, false
 	}
 	return number, true
+}
+
+// isPlainDecimal reports whether text is digits with an optional sign and decimal point.
+func isPlainDecimal(text string) bool {
+	if text[0] == '+' || text[0] == '-' {
+		text = text[1:]
+	}
+	nonDigits := strings.Trim(text, "0123456789")
+	return len(nonDigits) < len(text) && (nonDigits == "" || nonDigits == ".")
 }
 
 // convertToThousandths first rounds number half away from zero to digitCount decimals.

@@ -31,7 +31,7 @@ func (s *Service) SummarizeRecords(ctx context.Context, scope access.Scope, stor
 	}
 	summaries := map[Kind]RecordSummary{}
 	for _, kind := range []Kind{Traffic, POS} {
-		if summaries[kind], err = summarizeRecords(selectRecords(s.DB.WithContext(ctx), store, kind, dateRange)); err != nil {
+		if summaries[kind], err = summarizeRecords(selectRecords(s.DB.WithContext(ctx), store.ID, kind, dateRange)); err != nil {
 			return nil, err
 		}
 	}
@@ -48,11 +48,11 @@ func (s *Service) DeleteRecords(ctx context.Context, scope access.Scope, storeID
 		if err != nil {
 			return err
 		}
-		summary, err := summarizeRecords(selectRecords(tx, store, kind, dateRange))
+		summary, err := summarizeRecords(selectRecords(tx, store.ID, kind, dateRange))
 		if err != nil || summary.Count == 0 {
 			return err
 		}
-		if err := selectRecords(tx, store, kind, dateRange).Delete(nil).Error; err != nil {
+		if err := selectRecords(tx, store.ID, kind, dateRange).Delete(nil).Error; err != nil {
 			return err
 		}
 		return rollup.RefreshDates(ctx, tx, store.ID, summary.Dates)
@@ -64,9 +64,9 @@ func (s *Service) DeleteRecords(ctx context.Context, scope access.Scope, storeID
 	return nil
 }
 
-func selectRecords(db *gorm.DB, store retailstore.Store, kind Kind, dateRange calendar.Range) *gorm.DB {
+func selectRecords(db *gorm.DB, storeID uuid.UUID, kind Kind, dateRange calendar.Range) *gorm.DB {
 	start, end := dateRange.GetInstantBounds()
-	query := db.Where("store_id = ? AND local_time::date BETWEEN ? AND ?", store.ID, dateRange.From, dateRange.To)
+	query := db.Where("store_id = ? AND local_time::date BETWEEN ? AND ?", storeID, dateRange.From, dateRange.To)
 	if kind == Traffic {
 		return query.Table("traffic_records").Where("recorded_at >= ? AND recorded_at < ?", start, end)
 	}

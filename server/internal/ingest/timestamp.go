@@ -1,19 +1,18 @@
 package ingest
 
 import (
-	"cmp"
-	"regexp"
+	"strings"
 	"time"
 )
 
 const (
 	minYear = 2000
 	maxYear = 2100
+
+	maxOffsetSec = 14 * 60 * 60
 )
 
-// timestampPattern captures the date, hh:mm, seconds, fraction, Z, offset hours and offset minutes.
-var timestampPattern = regexp.MustCompile(
-	`^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(?::(\d\d)([.,]\d+)?)?(?:(Z)|([+-](?:0\d|1[0-4]))(?::?([0-5]\d))?)?)?$`)
+var offsetLayoutsByLength = map[int]string{len("Z"): "Z07", len("+01"): "Z07", len("+0100"): "Z0700", len("+01:00"): "Z07:00"}
 
 // timestamp is a parsed ISO 8601 value.
 type timestamp struct {
@@ -26,19 +25,21 @@ type timestamp struct {
 // parseTimestamp parses an ISO 8601 date with an optional time, seconds and offset. It
 // truncates to milliseconds, because ConvertTimeZone uses microseconds to separate records.
 func parseTimestamp(text string) (timestamp, bool) {
-	match := timestampPattern.FindStringSubmatch(text)
-	if match == nil {
-		return timestamp{}, false
+	text = strings.Replace(text, " ", "T", 1)
+	_, clock, hasTime := strings.Cut(text, "T")
+	if !hasTime {
+		value, err := time.Parse(time.DateOnly, text)
+		return timestamp{value: value}, err == nil
 	}
-	date, clock, seconds, fraction, utcSuffix, offsetHours, offsetMinutes := match[1], match[2], match[3], match[4], match[5], match[6], match[7]
-	offset := "Z"
-	if offsetHours != "" {
-		offset = offsetHours + ":" + cmp.Or(offsetMinutes, "00")
+	offset := strings.TrimLeft(clock, "0123456789:.,")
+	layout := "2006-01-02T15:04"
+	if len(clock)-len(offset) > len("15:04") {
+		layout = "2006-01-02T15:04:05"
 	}
-	value, err := time.Parse(time.RFC3339, date+"T"+cmp.Or(clock, "00:00")+":"+cmp.Or(seconds, "00")+fraction+offset)
-	return timestamp{
-		value:     value.Truncate(time.Millisecond),
-		hasOffset: utcSuffix != "" || offsetHours != "",
-		hasTime:   clock != "",
-	}, err == nil
+	value, err := time.Parse(layout+offsetLayoutsByLength[len(offset)], text)
+
+	// time.Parse also accepts a one-digit hour and offsets that no time zone has.
+	_, offsetSec := value.Zone()
+	isValid := err == nil && clock[2] == ':' && max(offsetSec, -offsetSec) <= maxOffsetSec
+	return timestamp{value: value.Truncate(time.Millisecond), hasOffset: offset != "", hasTime: true}, isValid
 }

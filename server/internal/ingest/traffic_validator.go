@@ -1,6 +1,8 @@
 package ingest
 
 import (
+	"iter"
+
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
@@ -25,21 +27,21 @@ func (r trafficRecord) getKey() trafficKey {
 }
 
 // validateTraffic returns a record or an error for each row. The records' keys are unique.
-func validateTraffic(rules storeRules, rows []*row) (trafficRecords, []RowError) {
-	records := make(trafficRecords, 0, len(rows))
+func validateTraffic(rules storeRules, rows iter.Seq[*row]) (trafficRecords, []RowError) {
+	var records trafficRecords
 	var rowErrors []RowError
-	rowsByKey := make(map[trafficKey]*row, len(rows))
+	rowNumbersByKey := map[trafficKey]int{}
 	seenAmbiguousKeys := map[trafficKey]bool{}
-	for _, source := range rows {
+	for source := range rows {
 		record, rowError := parseTrafficRow(rules, source, seenAmbiguousKeys)
-		if earlierRow := rowsByKey[record.getKey()]; rowError == nil && earlierRow != nil {
-			rowError = newRowError(source, RowError{Code: codeDuplicateRecord, Field: "sensor", Value: record.sensor, OtherRow: earlierRow.Number})
+		if earlierRow, ok := rowNumbersByKey[record.getKey()]; ok && rowError == nil {
+			rowError = newRowError(source.rowPosition, RowError{Code: codeDuplicateRecord, Field: "sensor", Value: record.sensor, OtherRow: earlierRow})
 		}
 		if rowError != nil {
 			rowErrors = append(rowErrors, *rowError)
 			continue
 		}
-		rowsByKey[record.getKey()] = source
+		rowNumbersByKey[record.getKey()] = source.number
 		records = append(records, record)
 	}
 	return records, rowErrors
@@ -49,15 +51,15 @@ func validateTraffic(rules storeRules, rows []*row) (trafficRecords, []RowError)
 // the earlier instant and is added to seenAmbiguousKeys; its next row takes the later one.
 func parseTrafficRow(rules storeRules, source *row, seenAmbiguousKeys map[trafficKey]bool) (trafficRecord, *RowError) {
 	parser := newRowParser(rules, source)
-	times := parser.parseTimes("periodStart", source.PeriodStart)
-	parser.requireValue("visitorsIn", source.VisitorsIn)
+	times := parser.parseTimes("periodStart")
+	parser.requireValue("visitorsIn")
 	record := trafficRecord{
-		visitorsIn: parser.parseCount("visitorsIn", source.VisitorsIn, codeInvalidCount).Int64,
+		visitorsIn: parser.parseCount("visitorsIn", codeInvalidCount).Int64,
 		avgDwellMs: parser.parseDwell(),
 		areaID:     parser.parseArea(),
-		sensor:     parser.parseText("sensor", source.Sensor),
+		sensor:     parser.parseText("sensor"),
 	}
-	hasUnknownArea := source.Area != "" && !record.areaID.Valid
+	hasUnknownArea := source.getCell("area") != "" && !record.areaID.Valid
 	if len(times) == 0 || hasUnknownArea {
 		return record, parser.err
 	}

@@ -38,6 +38,8 @@ func TestValidateTrafficRejectsInvalidCell(t *testing.T) {
 		{"boolean count", "visitorsIn", true, codeInvalidCount},
 		{"huge count", "visitorsIn", "99999999999999999999", codeNumberTooLarge},
 		{"dwell that is not a number", "avgDwellSec", "NaN", codeInvalidNumber},
+		{"dwell without a digit", "avgDwellSec", "-.", codeInvalidNumber},
+		{"dwell with two decimal points", "avgDwellSec", "1.200.5", codeInvalidNumber},
 		{"negative dwell", "avgDwellSec", "-1", codeNegativeNumber},
 		{"dwell over a day", "avgDwellSec", 86_401, codeNumberTooLarge},
 		{"unknown area", "area", "Aisle 7", codeUnknownArea},

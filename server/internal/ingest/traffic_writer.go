@@ -12,10 +12,12 @@ import (
 	"floorsight/server/internal/calendar"
 )
 
-const upsertTrafficSQL = `
+const insertTrafficSQL = `
 INSERT INTO traffic_records (store_id, source, recorded_at, local_time, has_offset, area_id, sensor, visitors_in, avg_dwell_ms)
 SELECT ?::uuid, ?::text, *
-FROM unnest(?::timestamptz[], ?::timestamp[], ?::boolean[], ?::uuid[], ?::text[], ?::integer[], ?::integer[])
+FROM unnest(?::timestamptz[], ?::timestamp[], ?::boolean[], ?::uuid[], ?::text[], ?::integer[], ?::integer[])`
+
+const replaceStoredKeySQL = `
 ON CONFLICT (store_id, recorded_at, area_id, sensor) DO UPDATE
 SET visitors_in = excluded.visitors_in, avg_dwell_ms = excluded.avg_dwell_ms,
     local_time = excluded.local_time, has_offset = excluded.has_offset, source = excluded.source`
@@ -38,12 +40,18 @@ func (records trafficRecords) hasOnlyAreaTraffic() bool {
 }
 
 func (records trafficRecords) writeRecords(tx *gorm.DB, storeID uuid.UUID, options writeOptions) error {
+	span := getDateSpan(records.listDates())
 	if options.replaceExisting {
-		if err := records.deleteCoveredTraffic(tx, storeID); err != nil {
+		if err := records.deleteCoveredTraffic(tx, storeID, span); err != nil {
 			return err
 		}
 	}
-	err := tx.Exec(upsertTrafficSQL, storeID, options.source,
+	// ON CONFLICT makes every row's insert slower, so it is left out when no key can be stored.
+	var hasStoredRecords bool
+	if err := tx.Raw("SELECT EXISTS (?)", selectRecords(tx, storeID, Traffic, span)).Scan(&hasStoredRecords).Error; err != nil {
+		return fmt.Errorf("check for stored traffic records: %w", err)
+	}
+	err := execBulkWrite(tx, insertTrafficSQL+lo.Ternary(hasStoredRecords, replaceStoredKeySQL, ""), storeID, options.source,
 		selectColumn(records, func(record trafficRecord) time.Time { return record.instant }),
 		selectColumn(records, func(record trafficRecord) time.Time { return record.localTime }),
 		selectColumn(records, func(record trafficRecord) bool { return record.hasOffset }),
@@ -51,7 +59,7 @@ func (records trafficRecords) writeRecords(tx *gorm.DB, storeID uuid.UUID, optio
 		selectColumn(records, func(record trafficRecord) string { return record.sensor }),
 		selectColumn(records, func(record trafficRecord) int64 { return record.visitorsIn }),
 		selectColumn(records, func(record trafficRecord) pgtype.Int8 { return record.avgDwellMs }),
-	).Error
+	)
 	if err != nil {
 		return fmt.Errorf("upsert traffic records: %w", err)
 	}
@@ -59,7 +67,7 @@ func (records trafficRecords) writeRecords(tx *gorm.DB, storeID uuid.UUID, optio
 }
 
 // deleteCoveredTraffic deletes the stored traffic of each area and date that records cover.
-func (records trafficRecords) deleteCoveredTraffic(tx *gorm.DB, storeID uuid.UUID) error {
+func (records trafficRecords) deleteCoveredTraffic(tx *gorm.DB, storeID uuid.UUID, span calendar.Range) error {
 	type areaDate struct {
 		areaID pgtype.UUID
 		date   calendar.Date
@@ -67,7 +75,7 @@ func (records trafficRecords) deleteCoveredTraffic(tx *gorm.DB, storeID uuid.UUI
 	covered := lo.UniqMap(records, func(record trafficRecord, _ int) areaDate {
 		return areaDate{areaID: record.areaID, date: record.getDate()}
 	})
-	start, end := getDateSpan(records.listDates()).GetInstantBounds()
+	start, end := span.GetInstantBounds()
 	err := tx.Exec(deleteCoveredTrafficSQL,
 		selectColumn(covered, func(key areaDate) time.Time { return key.date.Time() }),
 		selectColumn(covered, func(key areaDate) pgtype.UUID { return key.areaID }),

@@ -2,6 +2,7 @@ package ingest
 
 import (
 	"encoding/json"
+	"iter"
 	"testing"
 
 	"github.com/google/uuid"
@@ -31,11 +32,9 @@ func encodeRows(t *testing.T, rows []cells) []byte {
 	return rowsJSON
 }
 
-func createRows(t *testing.T, rows ...cells) []*row {
+func createRows(t *testing.T, rows ...cells) iter.Seq[*row] {
 	t.Helper()
-	decoded, err := decodeRows(encodeRows(t, rows))
-	require.NoError(t, err)
-	return decoded
+	return decodeRows(encodeRows(t, rows))
 }
 
 // getCodesByRow maps each rejected row's number to its error code.
