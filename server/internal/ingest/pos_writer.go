@@ -3,6 +3,7 @@ package ingest
 import (
 	"encoding/json"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,6 +14,9 @@ import (
 	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/database"
 )
+
+// receiptChunkSize bounds the memory of one statement, whose parameters the driver copies.
+const receiptChunkSize = 5_000
 
 const insertReceiptsSQL = `
 INSERT INTO transactions (store_id, occurred_at, local_time, has_offset, receipt_no, register, area_id, total_thousandths, item_count, lines)
@@ -31,6 +35,15 @@ func (receipts) hasOnlyAreaTraffic() bool {
 }
 
 func (records receipts) writeRecords(tx *gorm.DB, storeID uuid.UUID, _ writeOptions) error {
+	for chunk := range slices.Chunk(records, receiptChunkSize) {
+		if err := insertReceipts(tx, storeID, chunk); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func insertReceipts(tx *gorm.DB, storeID uuid.UUID, records receipts) error {
 	linesColumn, err := lo.MapErr(records, func(record receipt, _ int) (pgtype.Text, error) {
 		linesJSON, err := json.Marshal(record.lines)
 		return pgtype.Text{String: string(linesJSON), Valid: len(record.lines) > 0}, err
