@@ -7,6 +7,7 @@ import { createAreaOperations } from './fakeOperations/areas';
 import { createClipOperations, getSampleFileUrl } from './fakeOperations/clips';
 import { createEventOperations } from './fakeOperations/events';
 import { createImportOperations } from './fakeOperations/imports';
+import { createIngestOperations } from './fakeOperations/ingest';
 import { createRecommendationOperations } from './fakeOperations/recommendations';
 import { createStoreOperations } from './fakeOperations/stores';
 import { createTransactionOperations } from './fakeOperations/transactions';
@@ -25,6 +26,7 @@ export function createFakeApi(state, responses = {}) {
     ...createClipOperations(state),
     ...createEventOperations(state),
     ...createImportOperations(state),
+    ...createIngestOperations(state),
     ...createRecommendationOperations(state),
     ...createStoreOperations(state),
     ...createTransactionOperations(state),

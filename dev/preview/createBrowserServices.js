@@ -11,6 +11,8 @@ import Video from './Video';
 export function createBrowserServices() {
   return {
     apiClient: createApiClient(window.FLOORSIGHT_API_URL),
+    copyText: text => navigator.clipboard.writeText(text),
+    createWebSocket: url => new WebSocket(url),
     DateTimePicker,
     documents,
     getLocaleTags: () => navigator.languages,

@@ -6,6 +6,7 @@ const { seedOrganisation } = require('./seedOrganisation');
 const { seedOlderRecords, seedRecentRecords } = require('./seedRecords');
 const { seedStoreGroups } = require('./seedStoreGroups');
 const { seedStores } = require('./seedStores');
+const { startLiveFeed } = require('./startLiveFeed');
 
 /** The steps run in this order at every start, so each creates only what is missing. */
 const SEED_STEPS = [
@@ -14,6 +15,7 @@ const SEED_STEPS = [
   seedStoreGroups,
   seedRecentRecords,
   seedClips,
+  startLiveFeed,
   seedEvents,
 ];
 

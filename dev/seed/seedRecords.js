@@ -40,7 +40,10 @@ async function completeDate(series, date) {
   const rows = generateDates(series, [date], true);
   const records =
     series.kind === 'pos' ? Object.values(groupBy(rows, 'receiptNo')) : rows;
-  await importPeriod(series, date, records.slice(count).flat());
+  const missingRows = records.slice(count).flat();
+  // The whole day's traffic also replaces the partial count at which the live feed stopped.
+  const needsWholeDay = series.kind === 'traffic' && missingRows.length > 0;
+  await importPeriod(series, date, needsWholeDay ? rows : missingRows);
 }
 
 /** Imports `dates` with one job per month, newest first. */

@@ -2,6 +2,7 @@ import uniqueId from 'lodash/uniqueId';
 import { useImperativeHandle, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import GlyphIcon from '../GlyphIcon';
+import { createFakeWebSocket } from './createFakeWebSocket';
 
 /** A test picks a value by changing the text of `date-time-picker`. */
 function DateTimePicker({ value, onChange, onClose }) {
@@ -29,6 +30,8 @@ export function createFakeServices({ apiClient, session, locale }) {
   let storedSession = session;
   return {
     apiClient,
+    copyText: jest.fn(async () => {}),
+    createWebSocket: jest.fn(createFakeWebSocket),
     DateTimePicker,
     documents: {
       pickDocument: jest.fn(async () => null),

@@ -815,6 +815,23 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/IngestResult' }
         default: { $ref: '#/components/responses/Error' }
+  /data-health:
+    get:
+      operationId: listDataHealth
+      summary: List each store's data coverage of the last 28 days, worst first (admin)
+      responses:
+        '200':
+          description: The stores.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: '#/components/schemas/StoreHealth' }
+        default: { $ref: '#/components/responses/Error' }
   /live:
     get:
       operationId: connectLiveUpdates
@@ -2307,6 +2324,48 @@ components:
           type: array
           description: The dates that have a record, in ascending order.
           items: { $ref: '#/components/schemas/Date' }
+    CoverageStatus:
+      type: string
+      description: |
+        A day is `complete` with a daily total, or with records in 90% (traffic) or 60%
+        (receipts) of its opening hours. Today is `pending` until it has a record.
+      enum: [complete, partial, missing, closed, pending]
+    PartialDay:
+      type: object
+      required: [date, coveredHourCount, openHourCount]
+      properties:
+        date: { $ref: '#/components/schemas/Date' }
+        coveredHourCount: { type: integer }
+        openHourCount: { type: integer }
+    FeedHealth:
+      type: object
+      required: [lastRecordAt, isSilent, days, partialDays]
+      properties:
+        lastRecordAt: { type: string, format: date-time, nullable: true }
+        isSilent: { type: boolean }
+        days:
+          type: array
+          description: One status per date, oldest first.
+          items: { $ref: '#/components/schemas/CoverageStatus' }
+        partialDays:
+          type: array
+          items: { $ref: '#/components/schemas/PartialDay' }
+    StoreHealth:
+      type: object
+      required: [id, name, status, gapDayCount, from, to, traffic, pos]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        status:
+          type: string
+          enum: [silent, noData, gaps, noOpeningHours, complete]
+        gapDayCount:
+          type: integer
+          description: The days on which either feed is missing or partial.
+        from: { $ref: '#/components/schemas/Date' }
+        to: { $ref: '#/components/schemas/Date' }
+        traffic: { $ref: '#/components/schemas/FeedHealth' }
+        pos: { $ref: '#/components/schemas/FeedHealth' }
     ApiKeyInput:
       type: object
       required: [name, storeIds]

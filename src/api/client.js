@@ -96,6 +96,16 @@ export function createApiClient(baseURL) {
 
     // API keys and data health
 
+    /** @returns {Promise<{items: Schemas['ApiKey'][]}>} */
+    listApiKeys: () => http.get('/api-keys'),
+    /** @returns {Promise<Schemas['ApiKey']>} */
+    createApiKey: body => http.post('/api-keys', body),
+    revokeApiKey: ({ id }) => http.delete(`/api-keys/${id}`),
+    /** @returns {Promise<{items: Schemas['StoreHealth'][]}>} */
+    listDataHealth: () => http.get('/data-health'),
+    deleteRecords: ({ id, ...params }) =>
+      http.delete(`/stores/${id}/records`, params),
+
     // Transactions
 
     /** @returns {Promise<{items: Schemas['Transaction'][], nextCursor?: string}>} */

@@ -37,6 +37,7 @@ export { default as IncompleteDaysNote } from './IncompleteDaysNote/IncompleteDa
 export { default as InlineBar } from './InlineBar/InlineBar';
 export { default as Kpi } from './KpiTile/Kpi';
 export { default as KpiGrid } from './KpiTile/KpiGrid';
+export { default as LiveBadge } from './LiveBadge/LiveBadge';
 export { default as Note } from './Note/Note';
 export { default as OfflineNote } from './OfflineBanner/OfflineNote';
 export { default as OptionDialog } from './OptionDialog/OptionDialog';

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ApiKeys from '@/components/ApiKeys/ApiKeys';
+import DataHealth from '@/components/DataHealth/DataHealth';
 import Import from '@/components/Import/Import';
 import Rules from '@/components/Rules/Rules';
 import StoreGroups from '@/components/StoreGroups/StoreGroups';
@@ -18,6 +20,8 @@ export default function ManageNavigator() {
       <Section.Screen name={ROUTES.import} component={Import} />
       <Section.Screen name={ROUTES.storeGroups} component={StoreGroups} />
       <Section.Screen name={ROUTES.rules} component={Rules} />
+      <Section.Screen name={ROUTES.apiKeys} component={ApiKeys} />
+      <Section.Screen name={ROUTES.dataHealth} component={DataHealth} />
     </Section.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import Account from '@/components/Account/Account';
 import Events from '@/components/Events/Events';
 import Recommendations from '@/components/Recommendations/Recommendations';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useGetAccountQuery } from '@/store/session/sessionApi';
 import { selectIsAdmin } from '@/store/session/sessionSlice';
 import ManageNavigator from './ManageNavigator';
@@ -19,6 +20,7 @@ export default function TabNavigator() {
   const isAdmin = useSelector(selectIsAdmin);
   // This subscription keeps the member's role and stores current.
   useGetAccountQuery();
+  useLiveUpdates();
 
   return (
     <Tab.Navigator

@@ -1,4 +1,5 @@
 import Icon from '@react-native-vector-icons/material-design-icons/static';
+import { setStringAsync } from 'expo-clipboard';
 import Config from 'react-native-config';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import { createApiClient } from '@/api/client';
@@ -13,6 +14,8 @@ import Video from './Video';
 export function createDeviceServices() {
   return {
     apiClient: createApiClient(Config.API_URL),
+    copyText: setStringAsync,
+    createWebSocket: url => new WebSocket(url),
     DateTimePicker,
     documents,
     getLocaleTags: () => getLocales().map(locale => locale.languageTag),

@@ -8,6 +8,7 @@ import { api } from './api/api';
 import { addRequestListeners } from './api/requestListeners';
 import { createResponseCache } from './api/responseCache';
 import { filtersSlice } from './filters/filtersSlice';
+import { liveSlice } from './live/liveSlice';
 import { networkSlice } from './network/networkSlice';
 import { addSessionListeners } from './session/sessionListeners';
 import { sessionSlice } from './session/sessionSlice';
@@ -19,7 +20,13 @@ export function createAppStore(services) {
   addSessionListeners(listeners.startListening);
 
   return configureStore({
-    reducer: combineSlices(api, filtersSlice, networkSlice, sessionSlice),
+    reducer: combineSlices(
+      api,
+      filtersSlice,
+      liveSlice,
+      networkSlice,
+      sessionSlice,
+    ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },

@@ -63,4 +63,4 @@ function generateBuckets(profile, date) {
   });
 }
 
-module.exports = { generateBuckets };
+module.exports = { BUCKET_MS, generateBuckets };

@@ -5,6 +5,7 @@ import {
   DateStepper,
   IncompleteDaysNote,
   KpiGrid,
+  LiveBadge,
   Page,
   PickerChip,
   QueryView,
@@ -70,6 +71,7 @@ export default function DashboardPage({ store, selectedDate }) {
     <Page
       query={query}
       title={store.name}
+      badge={date === today && <LiveBadge />}
       subtitle={
         isRecent
           ? describeOpening(dashboard.opening, t, format)

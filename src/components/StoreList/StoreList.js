@@ -1,7 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, EmptyState, HeaderButton, Page, QueryView } from '@/common';
+import {
+  Button,
+  EmptyState,
+  HeaderButton,
+  LiveBadge,
+  Page,
+  QueryView,
+} from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useClockPolling } from '@/hooks/useClockPolling';
 import { useFormat } from '@/hooks/useFormat';
@@ -63,6 +70,7 @@ export default function StoreList({ navigation }) {
       query={query}
       isScrollable={query.data?.items.length === 0}
       title={t('tabs.stores')}
+      badge={hasStores && <LiveBadge />}
       subtitle={
         hasStores
           ? `${organisation.name} · ${format.date(today, isPhone ? 'weekdayDayMonth' : 'full')}`

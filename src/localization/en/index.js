@@ -9,6 +9,7 @@ export default merge(
   require('./events.json'),
   require('./recommendations.json'),
   require('./import.json'),
+  require('./ingest.json'),
   require('./signIn.json'),
   require('./storeGroups.json'),
   require('./stores.json'),

@@ -9,10 +9,18 @@ export function defineFiguresQuery(operation) {
   };
 }
 
+/** The tag of a response that live updates refresh as soon as this store changes. */
+export function getStoreFiguresTag(storeId) {
+  return { type: 'Figures', id: storeId };
+}
+
 const metricsApi = api.injectEndpoints({
   endpoints: build => ({
     listStores: build.query(defineFiguresQuery('listStores')),
-    getDashboard: build.query(defineFiguresQuery('getDashboard')),
+    getDashboard: build.query({
+      ...defineFiguresQuery('getDashboard'),
+      providesTags: (_result, _error, { id }) => [getStoreFiguresTag(id)],
+    }),
     listIncompleteDays: build.query(defineFiguresQuery('listIncompleteDays')),
   }),
 });

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, Note, OfflineNote, Row, TextLink } from '@/common';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { ROUTES } from '@/navigation/routes';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import DeleteRecordsDialog from './DeleteRecordsDialog';
+import FeedDetails from './FeedDetails';
+import { KINDS } from './feeds';
+import HealthBadge from './HealthBadge';
+
+export default function StoreHealthDialog({ store, onClose }) {
+  const { t } = useTranslation();
+  const { openManageSection, openStoreScreen } = useAppNavigation();
+  const deleteDialog = useDisclosure();
+
+  function closeAndNavigate(openScreen, route) {
+    onClose();
+    openScreen(route, { storeId: store.id });
+  }
+
+  const footer = (
+    <>
+      <Button
+        requiresNetwork
+        variant="destructiveOutline"
+        label={t('dataHealth.deleteData')}
+        onPress={deleteDialog.open}
+      />
+      <Button
+        requiresNetwork
+        icon="tray-arrow-up"
+        label={t('stores.importData')}
+        onPress={() => closeAndNavigate(openManageSection, ROUTES.import)}
+      />
+    </>
+  );
+  return (
+    <Dialog title={store.name} width={560} footer={footer} onClose={onClose}>
+      <OfflineNote />
+      <Row wrap justify="space-between">
+        <HealthBadge store={store} />
+        <TextLink
+          label={t('dataHealth.viewDashboard')}
+          onPress={() =>
+            closeAndNavigate(openStoreScreen, ROUTES.storeDashboard)
+          }
+        />
+      </Row>
+      {store.status !== 'complete' && (
+        <Note isBoxed>{t(`dataHealth.advice.${store.status}`)}</Note>
+      )}
+      {KINDS.map(kind => (
+        <FeedDetails key={kind} store={store} kind={kind} />
+      ))}
+      {deleteDialog.isOpen && (
+        <DeleteRecordsDialog store={store} onClose={deleteDialog.close} />
+      )}
+    </Dialog>
+  );
+}

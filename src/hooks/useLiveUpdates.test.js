@@ -1,0 +1,128 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createResponseError } from '@/api/ApiError';
+import { buildStore, buildTotals } from '../../dev/fakeOperations/stores';
+import {
+  flushUpdates,
+  pressControl,
+  renderApp,
+  setOffline,
+  TODAY,
+} from '../../dev/testing/renderApp';
+
+async function renderConnectedApp() {
+  const app = await renderApp({ stores: [buildStore()] });
+  const getSocket = () =>
+    app.services.createWebSocket.mock.results.at(-1).value;
+  async function receiveMessage(message) {
+    act(() => getSocket().receiveMessage(message));
+    await flushUpdates(20);
+  }
+  await receiveMessage({ type: 'ready' });
+  return {
+    ...app,
+    getSocket,
+    receiveMessage,
+    announceChange: storeId =>
+      receiveMessage({ type: 'storeChanged', storeId }),
+  };
+}
+
+async function setAppState(appState) {
+  AppState.currentState = appState;
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(appState),
+    ),
+  );
+  await flushUpdates();
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockClear();
+});
+
+test('"Live" shows only while connected', async () => {
+  const { getSocket } = await renderConnectedApp();
+  expect(screen.getByText('Live')).toBeOnTheScreen();
+
+  act(() => getSocket().onclose({ code: 1006 }));
+
+  expect(screen.queryByText('Live')).toBeNull();
+});
+
+test('a burst of changes refreshes the store list at its start and once after it', async () => {
+  const { api, announceChange } = await renderConnectedApp();
+  api.listStores.mockClear();
+
+  for (let index = 0; index < 30; index++) {
+    await announceChange(`store-${index}`);
+  }
+  await flushUpdates(12000);
+
+  expect(api.listStores).toHaveBeenCalledTimes(2);
+});
+
+test("during a burst, a dashboard follows its own store's changes", async () => {
+  const { state, announceChange } = await renderConnectedApp();
+  await pressControl(/Harbor Mall/);
+  await announceChange('store-2');
+  state.dashboardsByDate = {
+    [TODAY]: { totals: buildTotals({ traffic: 412 }) },
+  };
+
+  await announceChange('store-1');
+  await flushUpdates(800);
+
+  expect(screen.getByText('412')).toBeOnTheScreen();
+});
+
+test('a reconnect refreshes what may have been missed', async () => {
+  const { api, getSocket, receiveMessage } = await renderConnectedApp();
+  act(() => getSocket().onclose({ code: 1006 }));
+  await flushUpdates(1000);
+  api.listStores.mockClear();
+
+  await receiveMessage({ type: 'ready' });
+
+  expect(api.listStores).toHaveBeenCalledTimes(1);
+});
+
+test('a revoked session signs the member out', async () => {
+  const { api, getSocket } = await renderConnectedApp();
+  api.getAccount.mockRejectedValue(
+    createResponseError(401, { code: 'sessionRevoked' }),
+  );
+
+  act(() => getSocket().onclose({ code: 4401 }));
+  await flushUpdates();
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe.each([
+  [
+    'in the background',
+    isPaused => setAppState(isPaused ? 'background' : 'active'),
+  ],
+  ['offline', setOffline],
+])('%s', (_name, setPaused) => {
+  test('the socket stays closed', async () => {
+    const { getSocket } = await renderConnectedApp();
+
+    await setPaused(true);
+    await flushUpdates(5000);
+
+    expect(getSocket().close).toHaveBeenCalled();
+  });
+
+  test('a new socket opens afterwards', async () => {
+    const { services } = await renderConnectedApp();
+    await setPaused(true);
+
+    await setPaused(false);
+
+    expect(services.createWebSocket).toHaveBeenCalledTimes(2);
+  });
+});

@@ -1,0 +1,15 @@
+import { api, callOperation, invalidateOnSuccess } from '../api/api';
+import { defineFiguresQuery } from '../metrics/metricsApi';
+
+const dataHealthApi = api.injectEndpoints({
+  endpoints: build => ({
+    listDataHealth: build.query(defineFiguresQuery('listDataHealth')),
+    deleteRecords: build.mutation({
+      query: callOperation('deleteRecords'),
+      invalidatesTags: invalidateOnSuccess('Figures'),
+    }),
+  }),
+});
+
+export const { useDeleteRecordsMutation, useListDataHealthQuery } =
+  dataHealthApi;
