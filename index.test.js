@@ -9,6 +9,7 @@ import { flushUpdates } from './dev/testing/renderApp';
 // These packages load native modules on import.
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('expo-clipboard', () => ({}));
 jest.mock('react-native-config', () => ({ API_URL: 'https://api.test' }));
 jest.mock('react-native-keychain', () => ({
   getGenericPassword: async () => false,
