@@ -9,6 +9,7 @@ import { createEventOperations } from './fakeOperations/events';
 import { createImportOperations } from './fakeOperations/imports';
 import { createIngestOperations } from './fakeOperations/ingest';
 import { createRecommendationOperations } from './fakeOperations/recommendations';
+import { createMemberOperations } from './fakeOperations/members';
 import { createStoreOperations } from './fakeOperations/stores';
 import { createTransactionOperations } from './fakeOperations/transactions';
 
@@ -28,6 +29,7 @@ export function createFakeApi(state, responses = {}) {
     ...createImportOperations(state),
     ...createIngestOperations(state),
     ...createRecommendationOperations(state),
+    ...createMemberOperations(state),
     ...createStoreOperations(state),
     ...createTransactionOperations(state),
   };

@@ -1,5 +1,6 @@
 const crypto = require('node:crypto');
 const { test: baseTest, expect } = require('@playwright/test');
+const { redeemInvitation } = require('../../dev/redeemInvitation');
 const { collectConsoleProblems, openSignedIn } = require('./browser');
 const { openMailbox } = require('./mailbox');
 const { createOrganisation } = require('./organisation');
@@ -32,15 +33,14 @@ const test = baseTest.extend({
     await provide(openMailbox(mailLogPath));
   },
 
-  /** Invites a member with `{role, storeIds, canViewVideo}` and returns their session. */
-  createMemberSession: async ({ organisation, mailbox }, provide) => {
+  /** Adds a member with `{ role, storeIds, canViewVideo }` and resolves with their session. */
+  createMemberSession: async ({ mailbox, organisation }, provide) => {
     const { api, hostname, password } = organisation;
     await provide(async access => {
       const email = `${crypto.randomUUID()}@${hostname}.example`;
       await api.post('/members', { ...access, email });
-      const { text } = await mailbox.waitForMail(email);
-      const [code] = text.match(/^\w{4}-\w{4}-\w{4}$/m);
-      return api.post('/auth/redeem', { hostname, email, code, password });
+      const mail = await mailbox.waitForMail(email);
+      return redeemInvitation(api, { hostname, email, password }, mail);
     });
   },
 

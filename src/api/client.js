@@ -38,8 +38,25 @@ export function createApiClient(baseURL) {
     signOut: () => http.post('/auth/logout'),
     /** @returns {Promise<Schemas['Account']>} */
     getAccount: () => http.get('/me'),
+    /** @returns {Promise<Schemas['Session']>} */
+    redeemInvitation: body => http.post('/auth/redeem', body),
+    requestPasswordReset: body => http.post('/auth/forgot-password', body),
+    /** @returns {Promise<Schemas['Session']>} */
+    resetPassword: body => http.post('/auth/reset-password', body),
+    changePassword: body => http.put('/me/password', body),
+    deleteAccount: body => http.post('/me/deletion', body),
+    deleteOrganisation: body => http.post('/me/organisation/deletion', body),
 
     // Members
+
+    /** @returns {Promise<{items: Schemas['Member'][]}>} */
+    listMembers: () => http.get('/members'),
+    /** @returns {Promise<Schemas['Member']>} */
+    inviteMember: body => http.post('/members', body),
+    /** @returns {Promise<Schemas['Member']>} */
+    updateMember: ({ id, ...body }) => http.put(`/members/${id}`, body),
+    removeMember: ({ id }) => http.delete(`/members/${id}`),
+    resendInvitation: ({ id }) => http.post(`/members/${id}/invitation`),
 
     // Stores
 

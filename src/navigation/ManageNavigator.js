@@ -3,6 +3,7 @@ import ApiKeys from '@/components/ApiKeys/ApiKeys';
 import DataHealth from '@/components/DataHealth/DataHealth';
 import Import from '@/components/Import/Import';
 import Rules from '@/components/Rules/Rules';
+import Members from '@/components/Members/Members';
 import StoreGroups from '@/components/StoreGroups/StoreGroups';
 import { ROUTES } from './routes';
 
@@ -18,6 +19,7 @@ export default function ManageNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Section.Screen name={ROUTES.import} component={Import} />
+      <Section.Screen name={ROUTES.members} component={Members} />
       <Section.Screen name={ROUTES.storeGroups} component={StoreGroups} />
       <Section.Screen name={ROUTES.rules} component={Rules} />
       <Section.Screen name={ROUTES.apiKeys} component={ApiKeys} />

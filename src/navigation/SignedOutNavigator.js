@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import CreateOrganisation from '@/components/CreateOrganisation/CreateOrganisation';
+import ForgotPassword from '@/components/ForgotPassword/ForgotPassword';
+import RedeemInvitation from '@/components/RedeemInvitation/RedeemInvitation';
 import SignIn from '@/components/SignIn/SignIn';
 import { ROUTES } from './routes';
 
@@ -13,6 +15,11 @@ export default function SignedOutNavigator() {
         name={ROUTES.createOrganisation}
         component={CreateOrganisation}
       />
+      <Stack.Screen
+        name={ROUTES.redeemInvitation}
+        component={RedeemInvitation}
+      />
+      <Stack.Screen name={ROUTES.forgotPassword} component={ForgotPassword} />
     </Stack.Navigator>
   );
 }

@@ -43,7 +43,7 @@ var translations = map[string]translation{
 			},
 			PasswordReset: {
 				Subject:     "Reset your Floorsight password for %s",
-				Instruction: "Enter this code under “Forgot password?” in the Floorsight app and choose a new password.",
+				Instruction: "Enter this code under “Forgot password” in the Floorsight app and choose a new password.",
 				Validity:    "The code works once and lasts one hour. If you did not ask for it, ignore this mail; your password stays the same.",
 			},
 		},
@@ -60,7 +60,7 @@ var translations = map[string]translation{
 			},
 			PasswordReset: {
 				Subject:     "Floorsight-Passwort für %s zurücksetzen",
-				Instruction: "Geben Sie diesen Code in der Floorsight-App unter „Passwort vergessen?“ ein und wählen Sie ein neues Passwort.",
+				Instruction: "Geben Sie diesen Code in der Floorsight-App unter „Passwort vergessen“ ein und wählen Sie ein neues Passwort.",
 				Validity:    "Der Code ist einmal verwendbar und eine Stunde gültig. Wenn Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail; Ihr Passwort bleibt unverändert.",
 			},
 		},
@@ -77,7 +77,7 @@ var translations = map[string]translation{
 			},
 			PasswordReset: {
 				Subject:     "Réinitialisez votre mot de passe Floorsight pour %s",
-				Instruction: "Saisissez ce code sous « Mot de passe oublié ? » dans l’application Floorsight et choisissez un nouveau mot de passe.",
+				Instruction: "Saisissez ce code sous « Mot de passe oublié » dans l’application Floorsight et choisissez un nouveau mot de passe.",
 				Validity:    "Le code est à usage unique et valable une heure. Si vous ne l’avez pas demandé, ignorez ce message : votre mot de passe reste inchangé.",
 			},
 		},
@@ -94,7 +94,7 @@ var translations = map[string]translation{
 			},
 			PasswordReset: {
 				Subject:     "Restablece tu contraseña de Floorsight para %s",
-				Instruction: "Introduce este código en «¿Has olvidado la contraseña?» en la aplicación Floorsight y elige una contraseña nueva.",
+				Instruction: "Introduce este código en «Olvidé mi contraseña» en la aplicación Floorsight y elige una contraseña nueva.",
 				Validity:    "El código es de un solo uso y caduca en una hora. Si no lo has solicitado, ignora este correo; tu contraseña no cambiará.",
 			},
 		},

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
-import { Button, FormField, TextLink } from '@/common';
+import { Button, FormField } from '@/common';
 import { useAction } from '@/hooks/useAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useCreateOrganisationMutation } from '@/store/session/sessionApi';
@@ -12,6 +12,9 @@ import {
   newPasswordSchema,
   requiredTextSchema,
 } from '@/utils/formSchemas';
+import BackToSignInLink from '../SignIn/BackToSignInLink';
+import EmailField from '../SignIn/EmailField';
+import NewPasswordField from '../SignIn/NewPasswordField';
 import SignedOutPage from '../SignIn/SignedOutPage';
 
 const schema = z.object({
@@ -23,7 +26,7 @@ const schema = z.object({
   password: newPasswordSchema,
 });
 
-export default function CreateOrganisation({ navigation }) {
+export default function CreateOrganisation() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const form = useSchemaForm(schema, {
@@ -67,22 +70,10 @@ export default function CreateOrganisation({ navigation }) {
         label={t('signIn.hostname')}
         hint={t('createOrganisation.hostnameHint')}
       />
-      <FormField
+      <EmailField form={form} nextFieldName="password" />
+      <NewPasswordField
         form={form}
-        name="email"
-        nextFieldName="password"
-        type="email"
-        icon="email-outline"
-        label={t('signIn.email')}
-      />
-      <FormField
-        form={form}
-        name="password"
-        type="newPassword"
-        icon="lock-outline"
         label={t('signIn.password')}
-        hint={t('signIn.passwordHint')}
-        returnKeyType="go"
         onSubmitEditing={submit.run}
       />
       <Button
@@ -91,11 +82,7 @@ export default function CreateOrganisation({ navigation }) {
         isLoading={submit.isRunning}
         onPress={submit.run}
       />
-      <TextLink
-        icon="arrow-left"
-        label={t('signIn.backToSignIn')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackToSignInLink />
     </SignedOutPage>
   );
 }

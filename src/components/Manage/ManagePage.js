@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip, Page, Toolbar } from '@/common';
+import { Column, FilterChip, Page, Row, Toolbar } from '@/common';
 import { ROUTES } from '@/navigation/routes';
 
 /** Leaves part of the previous chip in view when the selected one is scrolled to. */
@@ -24,8 +24,8 @@ const SECTIONS = [
   { route: ROUTES.dataHealth, labelKey: 'manage.dataHealth', icon: 'pulse' },
 ];
 
-/** The `Page` of each Manage section, with the chips that switch between them. */
-export default function ManagePage(pageProps) {
+/** The `Page` of each Manage section, with the chips that switch between them and `toolbarAccessory` at their right. */
+export default function ManagePage({ toolbarAccessory, ...pageProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentRoute = useRoute().name;
@@ -39,19 +39,24 @@ export default function ManagePage(pageProps) {
   }
 
   const toolbar = (
-    <Toolbar ref={toolbarRef} role="tablist">
-      {SECTIONS.map(({ route, labelKey, icon }) => (
-        <FilterChip
-          key={route}
-          role="tab"
-          icon={icon}
-          label={t(labelKey)}
-          isSelected={route === currentRoute}
-          onLayout={route === currentRoute ? scrollToChip : undefined}
-          onPress={() => navigation.navigate(route)}
-        />
-      ))}
-    </Toolbar>
+    <Row gap="xxxl">
+      <Column fill>
+        <Toolbar ref={toolbarRef} role="tablist">
+          {SECTIONS.map(({ route, labelKey, icon }) => (
+            <FilterChip
+              key={route}
+              role="tab"
+              icon={icon}
+              label={t(labelKey)}
+              isSelected={route === currentRoute}
+              onLayout={route === currentRoute ? scrollToChip : undefined}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </Toolbar>
+      </Column>
+      {toolbarAccessory}
+    </Row>
   );
   return <Page {...pageProps} title={t('tabs.manage')} toolbar={toolbar} />;
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 import {
   Button,
   Column,
   Divider,
   FormField,
-  Note,
   Row,
   Text,
   TextLink,
@@ -18,17 +17,17 @@ import {
   useLookUpOrganisationMutation,
   useSignInMutation,
 } from '@/store/session/sessionApi';
-import {
-  selectSessionEndReason,
-  sessionStarted,
-} from '@/store/session/sessionSlice';
+import { sessionStarted } from '@/store/session/sessionSlice';
 import {
   emailSchema,
   passwordSchema,
   requiredTextSchema,
 } from '@/utils/formSchemas';
+import EmailField from './EmailField';
 import HostnameField from './HostnameField';
+import SessionEndNote from './SessionEndNote';
 import SignedOutPage from './SignedOutPage';
+import styles from './styles';
 
 const schema = z.object({
   hostname: requiredTextSchema,
@@ -39,7 +38,6 @@ const schema = z.object({
 export default function SignIn({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const endReason = useSelector(selectSessionEndReason);
   const form = useSchemaForm(schema, { hostname: '', email: '', password: '' });
   const [lookUpOrganisation] = useLookUpOrganisationMutation();
   const [signIn] = useSignInMutation();
@@ -52,26 +50,16 @@ export default function SignIn({ navigation }) {
     { form },
   );
 
+  function openWithAccount(route) {
+    const { hostname, email } = form.getValues();
+    navigation.navigate(route, { hostname, email });
+  }
+
   return (
     <SignedOutPage title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
-      {endReason && (
-        <Note isBoxed tone="warning">
-          {t(
-            endReason === 'sessionRevoked'
-              ? 'signIn.sessionRevoked'
-              : 'signIn.sessionExpired',
-          )}
-        </Note>
-      )}
+      <SessionEndNote />
       <HostnameField form={form} nextFieldName="email" />
-      <FormField
-        form={form}
-        name="email"
-        nextFieldName="password"
-        type="email"
-        icon="email-outline"
-        label={t('signIn.email')}
-      />
+      <EmailField form={form} nextFieldName="password" />
       <FormField
         form={form}
         name="password"
@@ -80,6 +68,11 @@ export default function SignIn({ navigation }) {
         label={t('signIn.password')}
         returnKeyType="go"
         onSubmitEditing={submit.run}
+      />
+      <TextLink
+        label={t('forgotPassword.title')}
+        style={styles.forgotPasswordLink}
+        onPress={() => openWithAccount(ROUTES.forgotPassword)}
       />
       <Button
         requiresNetwork
@@ -98,11 +91,16 @@ export default function SignIn({ navigation }) {
           <Divider />
         </Column>
       </Row>
-      <Row wrap gap="xl" justify="center">
+      <Row wrap gap="xl" justify="center" style={styles.links}>
         <TextLink
           icon="domain-plus"
           label={t('createOrganisation.title')}
           onPress={() => navigation.navigate(ROUTES.createOrganisation)}
+        />
+        <TextLink
+          icon="ticket-confirmation-outline"
+          label={t('redeemInvitation.title')}
+          onPress={() => openWithAccount(ROUTES.redeemInvitation)}
         />
       </Row>
     </SignedOutPage>

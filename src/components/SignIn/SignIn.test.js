@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createResponseError } from '@/api/ApiError';
 import { PASSWORD } from '../../../dev/fakeOperations/accounts';
 import {
   fillField,
@@ -58,4 +59,18 @@ test('signing in stores the token in the keychain', async () => {
   expect(await services.keychain.readSession()).toMatchObject({
     token: 'token-1',
   });
+});
+
+test.each([
+  ['15 minutes', { code: 'rateLimited', retryAfterSec: 841 }],
+  ['1 minute', undefined],
+])('a 429 says to try again in %s', async (expectedDelay, body) => {
+  const { api } = await renderApp({ isSignedIn: false });
+  api.signIn.mockRejectedValue(createResponseError(429, body));
+
+  await signIn();
+
+  expect(
+    screen.getByText(`Too many attempts. Try again in ${expectedDelay}.`),
+  ).toBeOnTheScreen();
 });

@@ -13,6 +13,8 @@ export default StyleSheet.create({
   },
   form: { width: '100%', maxWidth: 400 },
   formHeader: { marginBottom: spacing.sm },
+  forgotPasswordLink: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+  links: { rowGap: 0 },
   organisationBadge: { maxWidth: '45%' },
   brandPanel: {
     justifyContent: 'space-between',

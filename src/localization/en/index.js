@@ -10,6 +10,7 @@ export default merge(
   require('./recommendations.json'),
   require('./import.json'),
   require('./ingest.json'),
+  require('./members.json'),
   require('./signIn.json'),
   require('./storeGroups.json'),
   require('./stores.json'),

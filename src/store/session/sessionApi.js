@@ -10,6 +10,18 @@ export const sessionApi = api.injectEndpoints({
     }),
     signIn: build.mutation({ query: callOperation('signIn') }),
     signOut: build.mutation({ query: callOperation('signOut') }),
+    redeemInvitation: build.mutation({
+      query: callOperation('redeemInvitation'),
+    }),
+    requestPasswordReset: build.mutation({
+      query: callOperation('requestPasswordReset'),
+    }),
+    resetPassword: build.mutation({ query: callOperation('resetPassword') }),
+    changePassword: build.mutation({ query: callOperation('changePassword') }),
+    deleteAccount: build.mutation({ query: callOperation('deleteAccount') }),
+    deleteOrganisation: build.mutation({
+      query: callOperation('deleteOrganisation'),
+    }),
     getAccount: build.query({
       query: callOperation('getAccount'),
       providesTags: ['Account'],
@@ -18,9 +30,15 @@ export const sessionApi = api.injectEndpoints({
 });
 
 export const {
+  useChangePasswordMutation,
   useCreateOrganisationMutation,
+  useDeleteAccountMutation,
+  useDeleteOrganisationMutation,
   useGetAccountQuery,
   useLookUpOrganisationMutation,
+  useRedeemInvitationMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
   useSignInMutation,
   useSignOutMutation,
 } = sessionApi;
