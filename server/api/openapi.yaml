@@ -2717,7 +2717,7 @@ components:
       properties:
         items:
           type: array
-          description: The largest gap, drop or lift first; at most 500 of each kind.
+          description: The largest of each kind, then the second largest, up to 500 of a kind.
           items: { $ref: '#/components/schemas/Recommendation' }
         totalCount: { type: integer }
         requiredDayCount:

@@ -44,6 +44,7 @@ export { default as OptionDialog } from './OptionDialog/OptionDialog';
 export { default as HeaderButton } from './Page/HeaderButton';
 export { default as Page } from './Page/Page';
 export { default as Toolbar } from './Page/Toolbar';
+export { default as QueryList } from './QueryList/QueryList';
 export { default as QueryError } from './QueryView/QueryError';
 export { default as QueryView } from './QueryView/QueryView';
 export { default as RichText } from './RichText/RichText';

@@ -80,3 +80,16 @@ func TestSelectLargestLimitsEachKindSeparately(t *testing.T) {
 
 	assert.Equal(t, map[Kind]int{EventLift: maxItemCountPerKind, DwellDrop: 1}, countsByKind)
 }
+
+func TestSelectLargestAlternatesKinds(t *testing.T) {
+	items := []Recommendation{
+		{Rule: Rule{Kind: HighTrafficLowConversion}, magnitude: 6},
+		{Rule: Rule{Kind: EventLift}, magnitude: 30},
+		{Rule: Rule{Kind: EventLift}, magnitude: 50},
+		{Rule: Rule{Kind: HighTrafficLowConversion}, magnitude: 8},
+	}
+
+	magnitudes := lo.Map(selectLargest(items), func(item Recommendation, _ int) float64 { return item.magnitude })
+
+	assert.Equal(t, []float64{50, 8, 30, 6}, magnitudes)
+}

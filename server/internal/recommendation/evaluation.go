@@ -90,13 +90,19 @@ func evaluateRule(rule Rule, figures storeFigures, effects []event.StoreEffect) 
 	}
 }
 
+// selectLargest returns the largest item of each kind, then the second largest of each, and so
+// on. Points and percent are not comparable, so one order by size would put conversion gaps last.
 func selectLargest(items []Recommendation) []Recommendation {
 	slices.SortStableFunc(items, func(left, right Recommendation) int { return cmp.Compare(right.magnitude, left.magnitude) })
+	itemsByRank := make([][]Recommendation, maxItemCountPerKind)
 	countsByKind := map[Kind]int{}
-	return lo.Filter(items, func(item Recommendation, _ int) bool {
-		countsByKind[item.Rule.Kind]++
-		return countsByKind[item.Rule.Kind] <= maxItemCountPerKind
-	})
+	for _, item := range items {
+		if rank := countsByKind[item.Rule.Kind]; rank < maxItemCountPerKind {
+			itemsByRank[rank] = append(itemsByRank[rank], item)
+			countsByKind[item.Rule.Kind]++
+		}
+	}
+	return slices.Concat(itemsByRank...)
 }
 
 // readStoreFigures returns the figures of those of stores that have RequiredDayCount days of traffic.

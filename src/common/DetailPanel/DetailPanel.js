@@ -28,7 +28,12 @@ export default function DetailPanel({
 
   const content = (
     <>
-      <Row style={[styles.header, { padding: pagePadding }]}>
+      <Row
+        style={[
+          styles.header,
+          { paddingHorizontal: pagePadding, paddingTop: pagePadding },
+        ]}
+      >
         <Column fill>
           <Row wrap style={styles.titleRow}>
             <Text
@@ -59,7 +64,10 @@ export default function DetailPanel({
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.body, { padding: pagePadding }]}
+        contentContainerStyle={[
+          styles.body,
+          { paddingHorizontal: pagePadding, paddingBottom: pagePadding },
+        ]}
       >
         {children}
       </ScrollView>

@@ -11,5 +11,5 @@ export default StyleSheet.create({
   header: { paddingBottom: spacing.lg },
   titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
-  body: { flexGrow: 1, gap: spacing.lg, paddingTop: 0 },
+  body: { flexGrow: 1, gap: spacing.lg },
 });

@@ -12,7 +12,40 @@ import { useStoreDirectory } from '@/hooks/useStoreDirectory';
 import { useGetControlEffectQuery } from '@/store/events/eventsApi';
 import { EFFECT_METRICS } from './effects';
 
-const TABLE_HEIGHT = 134;
+const TABLE_HEIGHT = 178;
+
+function LiftTable({ report, control }) {
+  const { t } = useTranslation();
+  const rows = [
+    { id: 'eventStores', getValue: metric => report[metric].liftPercent },
+    { id: 'otherStores', getValue: metric => control[metric].liftPercent },
+    {
+      id: 'difference',
+      unit: 'points',
+      getValue: metric => control[metric].differencePoints,
+    },
+  ];
+  const columns = [
+    {
+      key: 'label',
+      title: t('effect.control.lift'),
+      renderCell: row => t(`effect.control.${row.id}`),
+    },
+    ...EFFECT_METRICS.map(metric => ({
+      key: metric,
+      title: t(`metrics.${metric}`),
+      align: 'right',
+      renderCell: row => (
+        <DeltaLabel value={row.getValue(metric)} unit={row.unit} />
+      ),
+    })),
+  ];
+  return (
+    <Card isFlush>
+      <DataTable columns={columns} rows={rows} />
+    </Card>
+  );
+}
 
 /** Sets the event's lift beside that of the member's other stores over the same hours. */
 export default function ControlComparison({ report }) {
@@ -28,30 +61,6 @@ export default function ControlComparison({ report }) {
     return null;
   }
 
-  const createColumn = (key, getValue, unit) => ({
-    key,
-    title: t(`effect.control.${key}`),
-    align: 'right',
-    renderCell: metric => <DeltaLabel value={getValue(metric)} unit={unit} />,
-  });
-  const createColumns = control => [
-    {
-      key: 'metric',
-      title: t('effect.control.lift'),
-      flex: 0.9,
-      renderCell: metric => t(`metrics.${metric}`),
-    },
-    createColumn('eventStores', metric => report[metric].liftPercent),
-    createColumn('otherStores', metric => control[metric].liftPercent),
-    {
-      ...createColumn(
-        'difference',
-        metric => control[metric].differencePoints,
-        'points',
-      ),
-      flex: 1.2,
-    },
-  ];
   return (
     <Column gap="sm" testID="control-comparison">
       <CardHeader
@@ -63,15 +72,7 @@ export default function ControlComparison({ report }) {
         query={query}
         skeleton={<Skeleton height={TABLE_HEIGHT} />}
       >
-        {control => (
-          <Card isFlush>
-            <DataTable
-              columns={createColumns(control)}
-              rows={EFFECT_METRICS}
-              getRowKey={metric => metric}
-            />
-          </Card>
-        )}
+        {control => <LiftTable report={report} control={control} />}
       </QueryView>
     </Column>
   );

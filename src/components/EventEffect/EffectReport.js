@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CurrencyChip, EmptyState, Note, Row } from '@/common';
+import { CurrencyChip, EmptyState, Note, Row, Text } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import ControlComparison from './ControlComparison';
@@ -7,6 +7,21 @@ import EffectChart from './EffectChart';
 import { EFFECT_METRICS, findMissingReason } from './effects';
 import LiftTile from './LiftTile';
 import StoreEffectTable from './StoreEffectTable';
+import styles from './styles';
+
+function StoreNames({ stores }) {
+  return (
+    <Text
+      variant="small"
+      weight="medium"
+      align="center"
+      numberOfLines={4}
+      style={styles.storeNames}
+    >
+      {stores.map(store => store.name).join(' · ')}
+    </Text>
+  );
+}
 
 export default function EffectReport({
   report,
@@ -28,7 +43,9 @@ export default function EffectReport({
         icon="calendar-clock-outline"
         title={t('effect.upcomingTitle')}
         message={t('effect.upcomingMessage')}
-      />
+      >
+        <StoreNames stores={report.stores} />
+      </EmptyState>
     );
   }
   const currencyChip = (
@@ -47,6 +64,7 @@ export default function EffectReport({
         title={t(`effect.missing.${reason}.title`)}
         message={t(`effect.missing.${reason}.message`)}
       >
+        <StoreNames stores={report.stores} />
         {currencyChip}
       </EmptyState>
     );

@@ -3,12 +3,10 @@ import { Button, ConfirmDialog, IconButton, Row } from '@/common';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useDeleteEventMutation } from '@/store/events/eventsApi';
-import EventFormDialog from '../EventForm/EventFormDialog';
 import styles from './styles';
 
-export default function EventActions({ event, onDelete }) {
+export default function EventActions({ event, onEdit, onDelete }) {
   const { t } = useTranslation();
-  const formDialog = useDisclosure();
   const deleteDialog = useDisclosure();
   const [deleteEvent] = useDeleteEventMutation();
 
@@ -26,7 +24,7 @@ export default function EventActions({ event, onDelete }) {
         icon="pencil-outline"
         label={t('actions.edit')}
         style={styles.editButton}
-        onPress={formDialog.open}
+        onPress={onEdit}
       />
       <IconButton
         requiresNetwork
@@ -35,9 +33,7 @@ export default function EventActions({ event, onDelete }) {
         label={t('events.delete')}
         onPress={deleteDialog.open}
       />
-      {formDialog.isOpen && (
-        <EventFormDialog event={event} onClose={formDialog.close} />
-      )}
+
       {deleteDialog.isOpen && (
         <ConfirmDialog
           title={t('events.deleteTitle', { name: event.name })}

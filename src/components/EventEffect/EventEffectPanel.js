@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, DetailPanel, QueryView } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useClockPolling } from '@/hooks/useClockPolling';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
 import { useStoresLabel } from '@/hooks/useStoresLabel';
 import { getVisibleData } from '@/store/api/getVisibleData';
@@ -10,6 +11,7 @@ import { useGetEventEffectQuery } from '@/store/events/eventsApi';
 import { sizes } from '@/theme';
 import { getLocalDate } from '@/utils/dates';
 import { EVENT_APPEARANCES } from '@/utils/events';
+import EventFormDialog from '../EventForm/EventFormDialog';
 import EffectReport from './EffectReport';
 import EventActions from './EventActions';
 
@@ -21,16 +23,18 @@ function formatPeriod({ start, end, timeZone }, format) {
 
 /**
  * The effect card. `event` needs only `id` and `name`; its other fields are shown until the
- * effect has loaded. `isModal` opens the card over any screen.
+ * effect has loaded. `isModal` opens the card over any screen. `onEdit` reports that the form opens.
  */
 export default function EventEffectPanel({
   event: initialEvent,
   isModal,
+  onEdit,
   onClose,
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone } = useBreakpoint();
+  const { isPhone, isWide } = useBreakpoint();
+  const formDialog = useDisclosure();
   const [currency, setCurrency] = useState();
   const query = useGetEventEffectQuery(
     { id: initialEvent.id, currency },
@@ -38,11 +42,16 @@ export default function EventEffectPanel({
   );
   const event = getVisibleData(query)?.event ?? initialEvent;
   const storesLabel = useStoresLabel(event.storeIds ?? []);
-  const actions = event.canEdit && (
-    <EventActions event={event} onDelete={onClose} />
-  );
 
-  return (
+  function openForm() {
+    onEdit?.();
+    formDialog.open();
+  }
+
+  const actions = event.canEdit && (
+    <EventActions event={event} onEdit={openForm} onDelete={onClose} />
+  );
+  const panel = (
     <DetailPanel
       isModal={isModal}
       width={sizes.wideDetailPanel}
@@ -61,7 +70,6 @@ export default function EventEffectPanel({
       actions={!isPhone && actions}
       onClose={onClose}
     >
-      {isPhone && actions}
       <QueryView isBare query={query}>
         {report => (
           <EffectReport
@@ -71,6 +79,19 @@ export default function EventEffectPanel({
           />
         )}
       </QueryView>
+      {isPhone && actions}
     </DetailPanel>
+  );
+
+  // The form is outside the panel, whose content is mounted anew when a tablet is rotated. It
+  // replaces a modal panel, because iOS does not present sibling modals together.
+  const isPanelReplaced = formDialog.isOpen && (isModal || !isWide);
+  return (
+    <>
+      {!isPanelReplaced && panel}
+      {formDialog.isOpen && (
+        <EventFormDialog event={event} onClose={formDialog.close} />
+      )}
+    </>
   );
 }

@@ -5,6 +5,7 @@ const DATE_ROW_HEIGHT = 20;
 
 export default StyleSheet.create({
   editButton: { flexGrow: 1 },
+  storeNames: { width: '100%' },
   tile: {
     flexGrow: 1,
     flexBasis: 220,

@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { FormDialog, FormField, SelectField, StoreChecklist } from '@/common';
+import {
+  FormDialog,
+  FormField,
+  Row,
+  SelectField,
+  StoreChecklist,
+} from '@/common';
 import { useAction } from '@/hooks/useAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useStoreDirectory } from '@/hooks/useStoreDirectory';
@@ -15,6 +21,7 @@ import {
   eventSchema,
 } from './eventFormValues';
 import PeriodFields from './PeriodFields';
+import styles from './styles';
 
 /** Edits `event`, or creates one without it. `onSave` receives the saved event. */
 export default function EventFormDialog({ event, onSave, onClose }) {
@@ -47,24 +54,28 @@ export default function EventFormDialog({ event, onSave, onClose }) {
     <FormDialog
       form={form}
       action={save}
-      width={600}
+      width={720}
       title={t(event ? 'events.edit' : 'events.add')}
       submitLabel={t('actions.save')}
       onClose={onClose}
     >
-      <FormField
-        form={form}
-        name="name"
-        label={t('events.form.name')}
-        returnKeyType="done"
-      />
-      <FormField
-        form={form}
-        name="type"
-        as={SelectField}
-        label={t('events.type')}
-        options={listEventTypeOptions(t)}
-      />
+      <Row wrap gap="lg" align="flex-start">
+        <FormField
+          form={form}
+          name="name"
+          style={styles.half}
+          label={t('events.form.name')}
+          returnKeyType="done"
+        />
+        <FormField
+          form={form}
+          name="type"
+          as={SelectField}
+          label={t('events.type')}
+          options={listEventTypeOptions(t)}
+          style={styles.half}
+        />
+      </Row>
       <FormField
         form={form}
         name="storeIds"

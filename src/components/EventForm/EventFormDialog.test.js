@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildEvent } from '../../../dev/fakeOperations/events';
 import { buildStore } from '../../../dev/fakeOperations/stores';
 import {
@@ -93,4 +94,19 @@ test('renaming keeps a start in the hour that DST repeats', async () => {
   await pressControl('Save');
 
   expect(state.events).toEqual([{ ...event, name: 'Autumn Sale' }]);
+});
+
+test('rotating a tablet keeps what was typed', async () => {
+  await renderApp({ stores: [buildStore()], events: [buildEvent()] });
+  await pressControl('Events', 'tab');
+  await pressControl('Edit');
+  await fillField('Event name', 'Autumn Sale');
+
+  act(() =>
+    Dimensions.set({
+      window: { width: 800, height: 1280, scale: 2, fontScale: 1 },
+    }),
+  );
+
+  expect(screen.getByLabelText('Event name')).toHaveDisplayValue('Autumn Sale');
 });

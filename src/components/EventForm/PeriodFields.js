@@ -7,8 +7,8 @@ import styles from './styles';
 function WallClockField({ name, value, error, onChange }) {
   const { t } = useTranslation();
   return (
-    <Field isLabelHidden error={error}>
-      <Row gap="md" align="flex-end">
+    <Field isLabelHidden error={error} style={styles.half}>
+      <Row align="flex-end">
         {['date', 'time'].map(mode => (
           <DateTimeField
             key={mode}
@@ -47,18 +47,6 @@ export default function PeriodFields({ form: { control }, stores }) {
 
   return (
     <>
-      <WallClockField
-        name="start"
-        value={start.field.value}
-        error={start.fieldState.error?.message}
-        onChange={changeStart}
-      />
-      <WallClockField
-        name="end"
-        value={end.field.value}
-        error={end.fieldState.error?.message}
-        onChange={end.field.onChange}
-      />
       {timeZones.length > 1 ? (
         <SelectField
           label={t('events.form.timeZone')}
@@ -70,6 +58,20 @@ export default function PeriodFields({ form: { control }, stores }) {
       ) : (
         <Note icon="earth">{t('events.form.timeZoneNote', { timeZone })}</Note>
       )}
+      <Row wrap gap="lg" align="flex-start">
+        <WallClockField
+          name="start"
+          value={start.field.value}
+          error={start.fieldState.error?.message}
+          onChange={changeStart}
+        />
+        <WallClockField
+          name="end"
+          value={end.field.value}
+          error={end.fieldState.error?.message}
+          onChange={end.field.onChange}
+        />
+      </Row>
     </>
   );
 }

@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import { useMemo } from 'react';
-import { Card } from '@/common';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { Card, QueryList } from '@/common';
 import EventRow from './EventRow';
 
 const LIFT_BATCH_SIZE = 10;
-const NO_POSITION_KEEPING = { disabled: true };
 
 /** Maps each ended event's id to the ids whose lifts are requested together with its own. */
 function groupLiftRequests(events) {
@@ -22,7 +19,6 @@ function groupLiftRequests(events) {
 
 /** Lists `events`, a subset of `query`'s items. */
 export default function EventList({ query, events, selectedId, onSelect }) {
-  const refreshControl = useRefreshControl(query);
   const allEvents = query.data.items;
   // The batches ignore the filters, so that filtering reuses the lifts that are loaded.
   const batchIdsByEventId = useMemo(
@@ -31,13 +27,11 @@ export default function EventList({ query, events, selectedId, onSelect }) {
   );
   return (
     <Card isFlush fill>
-      <FlashList
+      <QueryList
+        query={query}
         data={events}
         keyExtractor={event => event.id}
-        refreshControl={refreshControl}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+
         renderItem={({ item: event }) => (
           <EventRow
             event={event}

@@ -53,6 +53,7 @@ export default function Events() {
   const selectedEvent =
     events.find(event => event.id === selectedId) ??
     (isWide ? defaultEvent : undefined);
+  const hasPanel = selectedEvent && isFocused && (isWide || !formDialog.isOpen);
 
   const addButtonProps = {
     requiresNetwork: true,
@@ -103,36 +104,38 @@ export default function Events() {
   }
 
   return (
-    <Page
-      query={query}
-      isScrollable={events.length === 0}
-      title={t('tabs.events')}
-      subtitle={t('events.subtitle')}
-      actions={hasEvents && <HeaderButton {...addButtonProps} />}
-      toolbar={
-        hasEvents && <EventsToolbar filters={filters} onChange={setFilters} />
-      }
-      panel={
-        isFocused &&
-        selectedEvent && (
-          <EventEffectPanel
-            key={selectedEvent.id}
-            event={selectedEvent}
-            onClose={() => setSelectedId(null)}
-          />
-        )
-      }
-    >
-      <QueryView
-        fill={events.length > 0}
+    <>
+      <Page
         query={query}
-        skeleton={<ListSkeleton />}
+        isScrollable={events.length === 0}
+        title={t('tabs.events')}
+        subtitle={t('events.subtitle')}
+        actions={hasEvents && <HeaderButton {...addButtonProps} />}
+        toolbar={
+          hasEvents && <EventsToolbar filters={filters} onChange={setFilters} />
+        }
+        panel={
+          hasPanel && (
+            <EventEffectPanel
+              key={selectedEvent.id}
+              event={selectedEvent}
+              onEdit={() => setSelectedId(selectedEvent.id)}
+              onClose={() => setSelectedId(null)}
+            />
+          )
+        }
       >
-        {renderContent}
-      </QueryView>
+        <QueryView
+          fill={events.length > 0}
+          query={query}
+          skeleton={<ListSkeleton />}
+        >
+          {renderContent}
+        </QueryView>
+      </Page>
       {formDialog.isOpen && (
         <EventFormDialog onSave={showCreatedEvent} onClose={formDialog.close} />
       )}
-    </Page>
+    </>
   );
 }

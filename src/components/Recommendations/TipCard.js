@@ -7,7 +7,6 @@ import {
   Column,
   DeltaLabel,
   IconTile,
-  InlineBar,
   RichText,
   Row,
   Text,
@@ -17,38 +16,14 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
 import { MISSING_VALUE } from '@/localization/numberFormats';
 import { RULE_DEFINITIONS } from '@/utils/rules';
+import ComparisonBars from './ComparisonBars';
 import { describeTip } from './describeTip';
 import styles from './styles';
 import { useTipLink } from './useTipLink';
 
-function ComparisonBars({ bars, formatValue }) {
-  const maxValue = Math.max(...bars.map(bar => bar.value));
-  return (
-    <Column gap="sm">
-      {bars.map(({ label, value }, index) => (
-        <Column key={label} accessible gap="xxs">
-          <Row justify="space-between">
-            <Text variant="small" color="textMuted" style={styles.barLabel}>
-              {label}
-            </Text>
-            <Text variant="small" weight="semiBold">
-              {formatValue(value)}
-            </Text>
-          </Row>
-          <InlineBar
-            fraction={value / maxValue}
-            color={index === 0 ? 'brand' : 'borderStrong'}
-            style={styles.bar}
-          />
-        </Column>
-      ))}
-    </Column>
-  );
-}
-
 function Statistic({ label, text, change }) {
   return (
-    <Column accessible gap="xxs">
+    <Column accessible gap="xxs" style={styles.statistic}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -96,7 +71,7 @@ export default function TipCard({ tip, range, onOpenEvent }) {
         <RichText {...sentence} variant={isPhone ? 'body' : 'bodyLarge'} />
         <ComparisonBars bars={bars} formatValue={formatBarValue} />
       </CardSection>
-      <CardSection style={styles.footer}>
+      <CardSection gap={0} style={styles.footer}>
         {statistics.map(statistic => (
           <Statistic key={statistic.label} {...statistic} />
         ))}
