@@ -23,3 +23,7 @@ export function getMetricChange(
 export function hasAnyTotal(totals) {
   return METRICS.some(metric => totals[metric] !== null);
 }
+
+export function isMoneyMetric(metric) {
+  return metric === 'sales' || metric === 'avgBasket';
+}
