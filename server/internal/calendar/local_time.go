@@ -39,3 +39,9 @@ func (z TimeZone) GetLocalTime(instant time.Time) LocalTime {
 	local := instant.In(z.location)
 	return LocalTime{Date: DateOf(local), Minute: local.Hour()*MinutesPerHour + local.Minute()}
 }
+
+// IsDayStart reports whether instant is the first of its date in z, at which a record without
+// a time of day is stored. It is false for the zero time.
+func (z TimeZone) IsDayStart(instant time.Time) bool {
+	return !instant.IsZero() && instant.Add(-time.Nanosecond).In(z.location).Weekday() != instant.In(z.location).Weekday()
+}

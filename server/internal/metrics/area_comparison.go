@@ -54,7 +54,11 @@ func readAreaSums(ctx context.Context, db *gorm.DB, stores []StoreSums, periods 
 		return nil, err
 	}
 	cutoffsByStore := lo.Associate(running, func(store StoreSums) (uuid.UUID, *Cutoffs) {
-		trafficCutoff := periods.findPriorCutoff(store.Store, lastTrafficTimes[store.Store.ID])
+		lastTrafficAt := lastTrafficTimes[store.Store.ID]
+		trafficCutoff := periods.findPriorCutoff(store.Store, lastTrafficAt)
+		if isDailyTotal := store.Store.TimeZone.IsDayStart(lastTrafficAt) && periods.now.Sub(lastTrafficAt) > silenceTimeout; isDailyTotal {
+			trafficCutoff.Minute = calendar.MinutesPerDay
+		}
 		return store.Store.ID, &Cutoffs{Traffic: trafficCutoff, Receipts: store.Cutoffs.Receipts}
 	})
 	plan := &readPlan{periods: periods}

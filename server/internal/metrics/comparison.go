@@ -102,7 +102,9 @@ func compareStores(ctx context.Context, db *gorm.DB, stores []retailstore.Store,
 	for index, result := range results {
 		results[index].PeriodSums = plan.combineResults(result.Store.ID, result.Cutoffs,
 			func(request rollup.StoreRange) figure.Sums { return sumsByRange[request] },
-			func(part rollup.DayPart) figure.Sums { return days[part.GetStoreDate()].SumUntil(part.End.Minute) })
+			func(part rollup.DayPart) figure.Sums {
+				return sumUntilCutoff(days[part.GetStoreDate()], result.Store.TimeZone, part.End)
+			})
 	}
 	return results, nil
 }

@@ -5,6 +5,7 @@ import (
 
 	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/figure"
+	"floorsight/server/internal/rollup"
 )
 
 // Cutoffs holds the exclusive ends of a store's comparison totals, which make them cover as
@@ -40,4 +41,16 @@ func (c Cutoffs) mergeSums(sumUntil func(calendar.LocalTime) figure.Sums) figure
 	merged.ReceiptDayCount, merged.Transactions = receipts.ReceiptDayCount, receipts.Transactions
 	merged.SalesThousandths = receipts.SalesThousandths
 	return merged
+}
+
+// sumUntilCutoff returns the sums of day before cutoff. A daily total cannot be divided, so the
+// conversion of a day that has one covers the whole day.
+func sumUntilCutoff(day rollup.Day, zone calendar.TimeZone, cutoff calendar.LocalTime) figure.Sums {
+	sums := day.SumUntil(cutoff.Minute)
+	if day.HasDateOnlyTraffic(zone) || day.HasDateOnlyReceipts(zone) {
+		whole := day.SumUntil(calendar.MinutesPerDay)
+		sums.CompleteVisitors, sums.CompleteTransactions = whole.CompleteVisitors, whole.CompleteTransactions
+		sums.CompleteSalesThousandths, sums.IncompleteDayCount = whole.CompleteSalesThousandths, whole.IncompleteDayCount
+	}
+	return sums
 }

@@ -84,6 +84,14 @@ func TestCutoffs(t *testing.T) {
 		assert.Equal(t, new(102.0), org.getDailyTrend("2027-01-09").PriorTotals.Traffic)
 	})
 
+	t.Run("a daily total is set against the receipts of its whole day", func(t *testing.T) {
+		org := newOrganisation(t, db)
+		org.addVisitors(map[string]int{"2027-01-01T00:00": 100, "2027-01-08T00:00": 100})
+		org.addReceipts(receipts{Time: "2027-01-01T12:00", Count: 10}, receipts{Time: "2027-01-08T20:00"})
+
+		assert.Equal(t, new(10.0), org.getDailyTrend("2027-01-03/2027-01-09").PriorTotals.Conversion)
+	})
+
 	t.Run("on 30 March all of February counts", func(t *testing.T) {
 		org := newOrganisation(t, db)
 		org.setTime("2024-03-30T11:00:00+01:00")

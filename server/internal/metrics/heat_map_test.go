@@ -86,6 +86,13 @@ func TestHeatMap(t *testing.T) {
 		assert.Equal(t, []*float64{new(50.0), new(9.0), new(25.0)}, []*float64{prior.Traffic, prior.Transactions, prior.Conversion})
 	})
 
+	t.Run("an area's daily total is set against the receipts of its whole day", func(t *testing.T) {
+		org, areaID := setUpArea(t, map[string]int{"2027-01-01T00:00": 100, "2027-01-08T00:00": 100})
+		org.addReceipts(receipts{Time: "2027-01-01T12:00", Count: 10, AreaID: areaID}, receipts{Time: "2027-01-08T20:00"})
+
+		assert.Equal(t, new(10.0), org.getHeatMap("2027-01-03/2027-01-09").Areas[0].PriorTotals.Conversion)
+	})
+
 	t.Run("an empty range names the latest day with area traffic", func(t *testing.T) {
 		org, _ := setUpArea(t, map[string]int{"2024-05-01T10:00": 100})
 

@@ -76,7 +76,7 @@ func buildStoreDay(store retailstore.Store, status StoreStatus, periods periods,
 	sums := PeriodSums{Current: current.SumUntil(calendar.MinutesPerDay), Prior: prior.SumUntil(calendar.MinutesPerDay)}
 	cutoffs := periods.findCutoffs(store, rollup.LastRecords{TrafficAt: current.LastTrafficAt, ReceiptAt: current.LastReceiptAt})
 	if cutoffs != nil {
-		sums.Prior = cutoffs.mergeSums(func(cutoff calendar.LocalTime) figure.Sums { return prior.SumUntil(cutoff.Minute) })
+		sums.Prior = cutoffs.mergeSums(func(cutoff calendar.LocalTime) figure.Sums { return sumUntilCutoff(prior, store.TimeZone, cutoff) })
 	}
 	day := StoreDay{
 		StoreSums: StoreSums{Store: store, PeriodSums: sums, Cutoffs: cutoffs},

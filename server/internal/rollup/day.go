@@ -44,12 +44,12 @@ func (d Day) HasReceipts() bool {
 
 // HasDateOnlyTraffic reports whether d's traffic is a daily total, without times of day.
 func (d Day) HasDateOnlyTraffic(zone calendar.TimeZone) bool {
-	return d.HasTraffic() && d.startsAt(d.LastTrafficAt, zone)
+	return zone.IsDayStart(d.LastTrafficAt)
 }
 
 // HasDateOnlyReceipts reports whether d's receipts have no times of day.
 func (d Day) HasDateOnlyReceipts(zone calendar.TimeZone) bool {
-	return d.HasReceipts() && d.startsAt(d.LastReceiptAt, zone)
+	return zone.IsDayStart(d.LastReceiptAt)
 }
 
 // SumUntil returns the sums of the buckets that start before endMinute.
@@ -78,11 +78,6 @@ func (d Day) SumUntil(endMinute int) figure.Sums {
 		sums.IncompleteDayCount = 1
 	}
 	return sums
-}
-
-// startsAt reports whether instant is d's first, at which a record without a time is stored.
-func (d Day) startsAt(instant time.Time, zone calendar.TimeZone) bool {
-	return zone.GetDate(instant.Add(-time.Nanosecond)) < d.Date
 }
 
 // ReadQuarterHours returns the store-days of keys in 15-minute buckets. A store-day without
