@@ -1,6 +1,9 @@
 package calendar
 
-import "time"
+import (
+	"slices"
+	"time"
+)
 
 // Hour is one occurrence of a wall-clock hour. An hour that DST repeats occurs with two offsets.
 type Hour struct {
@@ -16,14 +19,15 @@ func (z TimeZone) GetHour(instant time.Time) Hour {
 
 // ListHours returns the hours of date in z, in order. A DST change removes or repeats one.
 func (z TimeZone) ListHours(date Date) []Hour {
-	// Some zones change their offset within an hour, such as Pacific/Chatham at 02:45.
-	const step = MinutesPerQuarterHour * time.Minute
-	hours := make([]Hour, 0, HoursPerDay)
-	end := z.GetInstant(date.AddDays(1).Time())
-	for instant := z.GetInstant(date.Time()); instant.Before(end); instant = instant.Add(step) {
-		if hour := z.GetHour(instant); len(hours) == 0 || hours[len(hours)-1] != hour {
-			hours = append(hours, hour)
-		}
+	start, end := z.GetInstant(date.Time()), z.GetInstant(date.AddDays(1).Time())
+	step := time.Hour
+	if end.Sub(start) != HoursPerDay*time.Hour {
+		// Some zones change their offset within an hour, such as Pacific/Chatham at 02:45.
+		step = MinutesPerQuarterHour * time.Minute
 	}
-	return hours
+	hours := make([]Hour, 0, HoursPerDay)
+	for instant := start; instant.Before(end); instant = instant.Add(step) {
+		hours = append(hours, z.GetHour(instant))
+	}
+	return slices.Compact(hours)
 }

@@ -1,12 +1,18 @@
 package database
 
 import (
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/samber/lo"
 )
 
 // NewArray wraps elements as one PostgreSQL array parameter, for ANY and unnest. GORM
 // expands a bare slice to one parameter per element, and a statement allows only 65,535.
-func NewArray[T any](elements []T) pgtype.Array[T] {
+func NewArray[T any](elements []T) any {
+	// pgx would encode each uuid.UUID through its text form, which is over ten times slower.
+	if ids, ok := any(elements).([]uuid.UUID); ok {
+		return NewArray(lo.Map(ids, func(id uuid.UUID, _ int) pgtype.UUID { return pgtype.UUID{Bytes: id, Valid: true} }))
+	}
 	if elements == nil {
 		elements = []T{}
 	}

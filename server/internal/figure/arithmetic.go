@@ -5,6 +5,7 @@ package figure
 import (
 	"math"
 	"math/big"
+	"strconv"
 
 	"github.com/bojanz/currency"
 )
@@ -34,6 +35,12 @@ func NewCount(count int64) *big.Rat {
 // NewAmount converts stored thousandths to units of the currency.
 func NewAmount(thousandths int64) *big.Rat {
 	return big.NewRat(thousandths, thousandthsPerUnit)
+}
+
+// NewDecimal returns the decimal number that value was parsed from: 5.1, not 5.0999….
+func NewDecimal(value float64) *big.Rat {
+	decimal, _ := new(big.Rat).SetString(strconv.FormatFloat(value, 'f', -1, 64))
+	return decimal
 }
 
 // Subtract returns minuend − subtrahend.

@@ -1,5 +1,7 @@
 package figure
 
+import "math/big"
+
 // Sums holds the additive quantities from which every metric is computed. It covers any set
 // of store-days, or of one area's days.
 type Sums struct {
@@ -39,20 +41,28 @@ func (s Sums) Add(other Sums) Sums {
 	return s
 }
 
+// ComputeValue applies the formula of metric.
+func (s Sums) ComputeValue(metric Metric) *big.Rat {
+	const msPerSecond = 1000
+	switch {
+	case metric == Traffic && s.TrafficDayCount > 0:
+		return NewCount(s.Visitors)
+	case metric == Transactions && s.ReceiptDayCount > 0:
+		return NewCount(s.Transactions)
+	case metric == Sales && s.ReceiptDayCount > 0:
+		return NewAmount(s.SalesThousandths)
+	case metric == Conversion:
+		return NewRatio(100*s.CompleteTransactions, s.CompleteVisitors)
+	case metric == AvgDwellSec:
+		return NewRatio(s.DwellMs, msPerSecond*s.DwellVisitors)
+	case metric == AvgBasket:
+		return NewRatio(s.SalesThousandths, thousandthsPerUnit*s.Transactions)
+	default:
+		return nil
+	}
+}
+
 // ComputeValues applies the formula of each metric.
 func (s Sums) ComputeValues() Values {
-	const msPerSecond = 1000
-	values := Values{
-		Conversion:  NewRatio(100*s.CompleteTransactions, s.CompleteVisitors),
-		AvgDwellSec: NewRatio(s.DwellMs, msPerSecond*s.DwellVisitors),
-		AvgBasket:   NewRatio(s.SalesThousandths, thousandthsPerUnit*s.Transactions),
-	}
-	if s.TrafficDayCount > 0 {
-		values.Traffic = NewCount(s.Visitors)
-	}
-	if s.ReceiptDayCount > 0 {
-		values.Transactions = NewCount(s.Transactions)
-		values.Sales = NewAmount(s.SalesThousandths)
-	}
-	return values
+	return newMetricSet(s.ComputeValue)
 }

@@ -64,7 +64,7 @@ func (s MetricSet[T]) Get(metric Metric) T {
 
 // RoundValues rounds each metric for a response.
 func RoundValues(values Values, currencyCode string) Totals {
-	return newTotals(func(metric Metric) *float64 { return metric.Round(values.Get(metric), currencyCode) })
+	return newMetricSet(func(metric Metric) *float64 { return metric.Round(values.Get(metric), currencyCode) })
 }
 
 // Comparison holds the rounded figures of a period beside those of an earlier one.
@@ -80,20 +80,20 @@ func CompareValues(current, prior Values, currencyCode string) Comparison {
 	return Comparison{
 		Totals:      RoundValues(current, currencyCode),
 		PriorTotals: RoundValues(prior, currencyCode),
-		ChangePercent: newTotals(func(metric Metric) *float64 {
+		ChangePercent: newMetricSet(func(metric Metric) *float64 {
 			return RoundToTenth(ComputeChange(current.Get(metric), prior.Get(metric)))
 		}),
 		ConversionChangePoints: RoundToTenth(Subtract(current.Conversion, prior.Conversion)),
 	}
 }
 
-func newTotals(computeTotal func(Metric) *float64) Totals {
-	return Totals{
-		AvgBasket:    computeTotal(AvgBasket),
-		AvgDwellSec:  computeTotal(AvgDwellSec),
-		Conversion:   computeTotal(Conversion),
-		Sales:        computeTotal(Sales),
-		Traffic:      computeTotal(Traffic),
-		Transactions: computeTotal(Transactions),
+func newMetricSet[T any](computeValue func(Metric) T) MetricSet[T] {
+	return MetricSet[T]{
+		AvgBasket:    computeValue(AvgBasket),
+		AvgDwellSec:  computeValue(AvgDwellSec),
+		Conversion:   computeValue(Conversion),
+		Sales:        computeValue(Sales),
+		Traffic:      computeValue(Traffic),
+		Transactions: computeValue(Transactions),
 	}
 }

@@ -6,7 +6,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/samber/lo"
 	"gorm.io/gorm"
 
@@ -135,6 +134,6 @@ func getDateSpan(dates []calendar.Date) calendar.Range {
 }
 
 // selectColumn returns one value per record as an array parameter for unnest.
-func selectColumn[Record, Value any](records []Record, getValue func(Record) Value) pgtype.Array[Value] {
+func selectColumn[Record, Value any](records []Record, getValue func(Record) Value) any {
 	return database.NewArray(lo.Map(records, func(record Record, _ int) Value { return getValue(record) }))
 }

@@ -78,7 +78,7 @@ func (p *readPlan) combineResults(
 // compareStores returns the sums of each of stores, in the same order.
 func compareStores(ctx context.Context, db *gorm.DB, stores []retailstore.Store, periods periods) ([]StoreSums, error) {
 	runningStores := lo.Filter(stores, func(store retailstore.Store, _ int) bool { return periods.needsCutoffs(store) })
-	lastRecords, err := rollup.ReadLastRecords(ctx, db, listStoreIDs(runningStores), periods.current)
+	lastRecords, err := rollup.ReadLastRecords(ctx, db, retailstore.ListStoreIDs(runningStores), periods.current)
 	if err != nil {
 		return nil, err
 	}

@@ -52,7 +52,7 @@ func (s *Service) GetDashboard(ctx context.Context, scope access.Scope, storeID 
 
 func buildDashboard(day StoreDay, areas []retailstore.Area, areaSums AreaSums) Dashboard {
 	dashboard := Dashboard{StoreDay: day}
-	storeConversion := day.Current.ComputeValues().Conversion
+	storeConversion := day.Current.ComputeValue(figure.Conversion)
 	hasStoreTraffic, hasAreaTraffic := day.Current.TrafficDayCount > 0, false
 	for _, area := range areas {
 		sums := areaSums.GetArea(area.ID)
@@ -60,7 +60,7 @@ func buildDashboard(day StoreDay, areas []retailstore.Area, areaSums AreaSums) D
 		dashboard.Areas = append(dashboard.Areas, DashboardArea{
 			Area:                area,
 			Figures:             sums.computeFigures(day.Store.Currency),
-			ConversionGapPoints: figure.RoundToTenth(figure.Subtract(sums.Current.ComputeValues().Conversion, storeConversion)),
+			ConversionGapPoints: figure.RoundToTenth(figure.Subtract(sums.Current.ComputeValue(figure.Conversion), storeConversion)),
 		})
 	}
 	dashboard.HasData = hasStoreTraffic || hasAreaTraffic || day.Current.ReceiptDayCount > 0

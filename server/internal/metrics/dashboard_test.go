@@ -47,21 +47,21 @@ func TestDashboard(t *testing.T) {
 
 	t.Run("a day with only area traffic says so", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTraffic(traffic{Time: "2027-01-08T10:00", Visitors: 40, AreaID: org.addArea("Aisle 1").ID})
+		org.addTraffic(traffic{Time: "2027-01-08T10:00", Visitors: 40, AreaID: org.addArea().ID})
 
 		assert.True(t, org.getDashboard("2027-01-08").HasOnlyAreaTraffic)
 	})
 
 	t.Run("area traffic alone gives a latest day with data", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTraffic(traffic{Time: "2027-01-05T23:30", Visitors: 40, AreaID: org.addArea("Aisle 1").ID})
+		org.addTraffic(traffic{Time: "2027-01-05T23:30", Visitors: 40, AreaID: org.addArea().ID})
 
 		assert.Equal(t, new(parseDate("2027-01-05")), org.getDashboard(today).Status.LatestDataDate)
 	})
 
 	t.Run("an area has its gap to the store's conversion", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		areaID := org.addArea("Aisle 1").ID
+		areaID := org.addArea().ID
 		org.addTrade("2027-01-09T10:00", 400, 48)
 		org.addTraffic(traffic{Time: "2027-01-09T10:00", Visitors: 50, AreaID: areaID})
 		org.addReceipts(receipts{Time: "2027-01-09T10:00", Count: 4, AreaID: areaID})

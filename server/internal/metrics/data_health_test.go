@@ -78,7 +78,7 @@ func TestListDataHealth(t *testing.T) {
 
 	t.Run("area traffic does not cover the store", func(t *testing.T) {
 		organisation := newOrganisation(t, db)
-		organisation.addTraffic(traffic{Time: "2027-01-08T10:00", Visitors: 5, AreaID: organisation.addArea("Aisle 1").ID})
+		organisation.addTraffic(traffic{Time: "2027-01-08T10:00", Visitors: 5, AreaID: organisation.addArea().ID})
 
 		assert.Equal(t, metrics.CoverageMissing, organisation.listDataHealth()[0].Traffic.Days[yesterdayIndex].Status)
 	})

@@ -2,8 +2,6 @@ package metrics
 
 import (
 	"context"
-	"math/big"
-	"strconv"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -70,17 +68,11 @@ func (s *Service) GetHeatMap(ctx context.Context, scope access.Scope, storeID uu
 
 func buildHeatMapArea(area retailstore.Area, sums PeriodSums, currencyCode string) HeatMapArea {
 	values := sums.Current.ComputeValues()
-	floorPercent := figure.Multiply(figure.Multiply(toDecimal(area.Rect.W), toDecimal(area.Rect.H)), figure.NewCount(100))
+	floorPercent := figure.Multiply(figure.Multiply(figure.NewDecimal(area.Rect.W), figure.NewDecimal(area.Rect.H)), figure.NewCount(100))
 	return HeatMapArea{
 		Area:           area,
 		Figures:        sums.computeFigures(currencyCode),
 		TrafficDensity: figure.RoundToTenth(figure.Divide(values.Traffic, floorPercent)),
 		DwellDensity:   figure.RoundToTenth(figure.Divide(values.AvgDwellSec, floorPercent)),
 	}
-}
-
-// toDecimal returns the decimal number that fraction was parsed from, without its binary error.
-func toDecimal(fraction float64) *big.Rat {
-	decimal, _ := new(big.Rat).SetString(strconv.FormatFloat(fraction, 'f', -1, 64))
-	return decimal
 }

@@ -24,7 +24,7 @@ func TestHeatMap(t *testing.T) {
 	const march = "2024-03-01/2024-03-31"
 	setUpArea := func(t *testing.T, visitorsByTime map[string]int) (*testOrganisation, uuid.UUID) {
 		org := newOrganisation(t, db)
-		areaID := org.addArea("Aisle 1").ID
+		areaID := org.addArea().ID
 		for time, visitors := range visitorsByTime {
 			org.addTraffic(traffic{Time: time, Visitors: visitors, DwellSec: 90, AreaID: areaID})
 		}

@@ -61,8 +61,8 @@ func buildHourlyPoints(store retailstore.Store, date calendar.Date, current, pri
 func sumVisitors(day rollup.Day, hour int, utcOffsetMinutes *int) *int64 {
 	var visitors int64
 	hasTraffic := false
-	for _, bucket := range day.Buckets {
-		if bucket.HasTraffic && bucket.GetHour() == hour && (utcOffsetMinutes == nil || bucket.UTCOffsetMinutes == *utcOffsetMinutes) {
+	for _, bucket := range day.GetHourBuckets(hour) {
+		if bucket.HasTraffic && (utcOffsetMinutes == nil || bucket.UTCOffsetMinutes == *utcOffsetMinutes) {
 			visitors += bucket.Visitors
 			hasTraffic = true
 		}

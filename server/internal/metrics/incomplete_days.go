@@ -33,7 +33,7 @@ func (s *Service) ListIncompleteDays(ctx context.Context, scope access.Scope, fi
 		FROM store_metrics JOIN stores ON stores.id = store_id
 		WHERE store_id = ANY(?::uuid[]) AND granularity = 'day' AND start_date BETWEEN ? AND ? AND incomplete_day_count > 0
 		ORDER BY start_date DESC, name, store_id
-		LIMIT ?`, database.NewArray(listStoreIDs(stores)), filter.Dates.From, filter.Dates.To, maxListedIncompleteDays)
+		LIMIT ?`, database.NewArray(retailstore.ListStoreIDs(stores)), filter.Dates.From, filter.Dates.To, maxListedIncompleteDays)
 	var day IncompleteDay
 	targets := []any{&day.StoreID, &day.StoreName, &day.Date, &day.HasVisitors, &totalCount}
 	if err := database.ScanRows(query, targets, func() { days = append(days, day) }); err != nil {

@@ -37,7 +37,7 @@ func estimateLostSales(grid *hourGrid, currencyCode string) LostSales {
 	var hours []LostSalesHour
 	for weekday := range grid {
 		for hour, cell := range grid[weekday] {
-			conversion := cell.ComputeValues().Conversion
+			conversion := cell.ComputeValue(figure.Conversion)
 			shortfallPoints := figure.Subtract(overall.Conversion, conversion)
 			amount := figure.Multiply(figure.Multiply(figure.NewRatio(cell.CompleteVisitors, 100), shortfallPoints), overall.AvgBasket)
 			if amount == nil || amount.Sign() <= 0 {

@@ -52,8 +52,8 @@ func (o *testOrganisation) closeOnSundays() {
 	require.NoError(o.t, o.service.DB.Updates(&o.store).Error)
 }
 
-func (o *testOrganisation) addArea(name string) retailstore.Area {
-	return fixture.CreateArea(o.t, o.service.DB, o.store, name)
+func (o *testOrganisation) addArea() retailstore.Area {
+	return fixture.CreateArea(o.t, o.service.DB, o.store, "Aisle 1")
 }
 
 func (o *testOrganisation) addTraffic(records ...traffic) {

@@ -51,7 +51,7 @@ func (s *Service) GetPeakHours(ctx context.Context, scope access.Scope, filter F
 	report := PeakHours{Currency: SelectCurrency(stores, filter.Currency)}
 	now, storesByID, hasDailyTotals := s.Now(), indexStores(stores), map[uuid.UUID]bool{}
 	var currencyGrid, otherGrid hourGrid
-	err = rollup.VisitHours(ctx, s.DB, listStoreIDs(stores), filter.Dates, func(day rollup.Day) {
+	err = rollup.VisitHours(ctx, s.DB, retailstore.ListStoreIDs(stores), filter.Dates, func(day rollup.Day) {
 		store, sums := storesByID[day.StoreID], day.SumUntil(calendar.MinutesPerDay)
 		grid := lo.Ternary(store.Currency == report.Currency.Code, &currencyGrid, &otherGrid)
 		grid.addDay(day, store.TimeZone, sums.CompleteVisitors > 0, now)
@@ -66,7 +66,7 @@ func (s *Service) GetPeakHours(ctx context.Context, scope access.Scope, filter F
 
 	report.Hours, report.Cells = trimCells(buildCells(stores, &currencyGrid, &otherGrid, report.Currency.Code))
 	report.LostSales = estimateLostSales(&currencyGrid, report.Currency.Code)
-	report.DailyTotalStoreIDs = lo.Filter(listStoreIDs(stores), func(id uuid.UUID, _ int) bool { return hasDailyTotals[id] })
+	report.DailyTotalStoreIDs = lo.Filter(retailstore.ListStoreIDs(stores), func(id uuid.UUID, _ int) bool { return hasDailyTotals[id] })
 	return report, nil
 }
 
@@ -82,7 +82,7 @@ func buildCells(stores []retailstore.Store, currencyGrid, otherGrid *hourGrid, c
 				sales := figure.Divide(figure.NewAmount(currencySums.SalesThousandths), figure.NewCount(currencySums.ReceiptDayCount))
 				cell.Sales = figure.RoundAmount(sales, currencyCode)
 				cell.Traffic = figure.RoundToTenth(figure.NewRatio(sums.Visitors, sums.TrafficDayCount))
-				cell.Conversion = figure.RoundToTenth(sums.ComputeValues().Conversion)
+				cell.Conversion = figure.RoundToTenth(sums.ComputeValue(figure.Conversion))
 			}
 			cells = append(cells, cell)
 		}

@@ -27,10 +27,6 @@ type Filter struct {
 	Currency string
 }
 
-func listStoreIDs(stores []retailstore.Store) []uuid.UUID {
-	return lo.Map(stores, func(store retailstore.Store, _ int) uuid.UUID { return store.ID })
-}
-
 func indexStores(stores []retailstore.Store) map[uuid.UUID]retailstore.Store {
 	return lo.KeyBy(stores, func(store retailstore.Store) uuid.UUID { return store.ID })
 }

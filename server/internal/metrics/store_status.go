@@ -43,7 +43,7 @@ type StoreStatus struct {
 
 // readStoreStatuses returns the status of each of stores, in the same order.
 func readStoreStatuses(ctx context.Context, db *gorm.DB, stores []retailstore.Store, now time.Time) ([]StoreStatus, error) {
-	storeIDs := listStoreIDs(stores)
+	storeIDs := retailstore.ListStoreIDs(stores)
 	lastRecords, err := rollup.ReadLastRecords(ctx, db, storeIDs, getHistoryDates(now))
 	if err != nil {
 		return nil, err
@@ -56,7 +56,7 @@ func readStoreStatuses(ctx context.Context, db *gorm.DB, stores []retailstore.St
 	overdueStores := lo.Filter(stores, func(store retailstore.Store, _ int) bool {
 		return isFeedSilent(store, lastRecords[store.ID].TrafficAt, true, now)
 	})
-	isPushed, err := findPushedTraffic(ctx, db, listStoreIDs(overdueStores), lastRecords)
+	isPushed, err := findPushedTraffic(ctx, db, retailstore.ListStoreIDs(overdueStores), lastRecords)
 	if err != nil {
 		return nil, err
 	}

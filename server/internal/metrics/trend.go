@@ -119,6 +119,6 @@ func (s *Service) readBucketValues(ctx context.Context, stores []retailstore.Sto
 	if query.Metric.IsMoney() {
 		stores = lo.Filter(stores, func(store retailstore.Store, _ int) bool { return store.Currency == query.Currency })
 	}
-	bucketSums, err := rollup.SumBuckets(ctx, s.DB, listStoreIDs(stores), buckets, query.Metric)
-	return lo.Map(bucketSums, func(sums figure.Sums, _ int) *big.Rat { return sums.ComputeValues().Get(query.Metric) }), err
+	bucketSums, err := rollup.SumBuckets(ctx, s.DB, retailstore.ListStoreIDs(stores), buckets, query.Metric)
+	return lo.Map(bucketSums, func(sums figure.Sums, _ int) *big.Rat { return sums.ComputeValue(query.Metric) }), err
 }

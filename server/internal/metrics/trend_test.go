@@ -23,7 +23,7 @@ func TestTrendTotals(t *testing.T) {
 
 	t.Run("area traffic is not store traffic", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTraffic(traffic{Time: "2024-03-01T10:00", Visitors: 100}, traffic{Time: "2024-03-01T10:00", Visitors: 40, AreaID: org.addArea("Aisle 1").ID})
+		org.addTraffic(traffic{Time: "2024-03-01T10:00", Visitors: 100}, traffic{Time: "2024-03-01T10:00", Visitors: 40, AreaID: org.addArea().ID})
 
 		assert.Equal(t, new(100.0), org.getDailyTrend("2024-03-01").Totals.Traffic)
 	})

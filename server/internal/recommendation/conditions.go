@@ -3,7 +3,6 @@ package recommendation
 import (
 	"math/big"
 	"slices"
-	"strconv"
 
 	"github.com/samber/lo"
 
@@ -29,9 +28,7 @@ type storeFigures struct {
 // checkThreshold reports whether magnitude, which may be nil, is more than the threshold, and
 // then returns a Recommendation without Params. The comparison is exact.
 func (r Rule) checkThreshold(store retailstore.Store, magnitude *big.Rat) (Recommendation, bool) {
-	// The shortest decimal form is the number that the admin entered: 5.1, not 5.0999….
-	threshold, _ := new(big.Rat).SetString(strconv.FormatFloat(r.Threshold, 'f', -1, 64))
-	if magnitude == nil || magnitude.Cmp(threshold) <= 0 {
+	if magnitude == nil || magnitude.Cmp(figure.NewDecimal(r.Threshold)) <= 0 {
 		return Recommendation{}, false
 	}
 	item := Recommendation{Rule: r, Store: store}
@@ -73,14 +70,14 @@ func findLowConversions(rule Rule, figures storeFigures) []Recommendation {
 func findDwellDrops(rule Rule, figures storeFigures) []Recommendation {
 	var items []Recommendation
 	for _, candidate := range append([]subject{figures.wholeStore}, figures.areas...) {
-		values, priorValues := candidate.current.ComputeValues(), candidate.prior.ComputeValues()
-		drop := figure.Subtract(new(big.Rat), figure.ComputeChange(values.AvgDwellSec, priorValues.AvgDwellSec))
+		dwell, priorDwell := candidate.current.ComputeValue(figure.AvgDwellSec), candidate.prior.ComputeValue(figure.AvgDwellSec)
+		drop := figure.Subtract(new(big.Rat), figure.ComputeChange(dwell, priorDwell))
 		if item, fires := rule.checkThreshold(figures.store, drop); fires {
 			item.Area = candidate.area
-			item.Params = newTrafficParams(values, priorValues)
+			item.Params = newTrafficParams(candidate.current.ComputeValues(), candidate.prior.ComputeValues())
 			item.Params.DropPercent = figure.RoundToTenth(drop)
-			item.Params.AvgDwellSec = figure.RoundToTenth(values.AvgDwellSec)
-			item.Params.PriorAvgDwellSec = figure.RoundToTenth(priorValues.AvgDwellSec)
+			item.Params.AvgDwellSec = figure.RoundToTenth(dwell)
+			item.Params.PriorAvgDwellSec = figure.RoundToTenth(priorDwell)
 			items = append(items, item)
 		}
 	}

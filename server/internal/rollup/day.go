@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"fmt"
 	"slices"
+	"sort"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,7 +29,7 @@ type Day struct {
 	// LastTrafficAt and LastReceiptAt are zero when the day has no record of that kind.
 	LastTrafficAt time.Time
 	LastReceiptAt time.Time
-	// Buckets holds only the buckets that have a record.
+	// Buckets holds only the buckets that have a record, ordered by hour.
 	Buckets []Bucket
 }
 
@@ -50,6 +51,14 @@ func (d Day) HasDateOnlyTraffic(zone calendar.TimeZone) bool {
 // HasDateOnlyReceipts reports whether d's receipts have no times of day.
 func (d Day) HasDateOnlyReceipts(zone calendar.TimeZone) bool {
 	return zone.IsDayStart(d.LastReceiptAt)
+}
+
+// GetHourBuckets returns the buckets of a wall-clock hour.
+func (d Day) GetHourBuckets(hour int) []Bucket {
+	findStart := func(hour int) int {
+		return sort.Search(len(d.Buckets), func(index int) bool { return d.Buckets[index].StartMinute >= hour*calendar.MinutesPerHour })
+	}
+	return d.Buckets[findStart(hour):findStart(hour+1)]
 }
 
 // SumUntil returns the sums of the buckets that start before endMinute.
