@@ -22,9 +22,13 @@ func (s *series) truncateAtCutoff(days []eventDay) []eventDay {
 		return nil
 	}
 	if actual := s.getSample(newest.date); !actual.isDailyTotal {
-		newest = newest.truncateAfter(actual.lastRecordAt)
+		return append(slices.Clone(days[:index]), newest.truncateAfter(actual.lastRecordAt))
 	}
-	return append(slices.Clone(days[:index]), newest)
+	// In a store that records times of day, a single record at 00:00 is the day's first bucket.
+	if baseline := s.sumBaseline(newest); baseline.weekMask != 0 && !baseline.hasDailyTotal {
+		return days[:index]
+	}
+	return days[:index+1]
 }
 
 func (s *series) compareDay(day eventDay, chart *Chart) Comparison {

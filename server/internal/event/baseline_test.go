@@ -169,6 +169,24 @@ func TestCutoff(t *testing.T) {
 		assert.Nil(t, s.measureEvent(t, "2024-06-29T14:00:00+02:00", saturdayEnd).Traffic.ComputeLift())
 	})
 
+	t.Run("a running event compares today's daily total with daily totals", func(t *testing.T) {
+		s := newScenario(t, db)
+		s.setTime("2024-06-29T22:00:00+02:00")
+		s.insertWeeks(t, s.store, "2024-06-29T00:00", 400, 500)
+
+		assert.Equal(t, "500 / 400 = 25%", formatComparison(s.measureEvent(t, saturdayStart, saturdayEnd).Traffic))
+	})
+
+	t.Run("a running event does not take today's first bucket for a daily total", func(t *testing.T) {
+		s := newScenario(t, db)
+		s.setTime("2024-06-29T00:20:00+02:00")
+		s.insertSteadyTraffic(t, "2024-06-21T00:00:00+02:00", "2024-06-29T00:15:00+02:00", time.Hour, 10)
+
+		report := s.measureEvent(t, "2024-06-28T00:00:00+02:00", saturdayEnd)
+
+		assert.Equal(t, "240 / 240 = 0%", formatComparison(report.Traffic))
+	})
+
 	t.Run("an upcoming event has no figures", func(t *testing.T) {
 		s := newScenario(t, db)
 		s.setTime("2024-06-28T12:00:00Z")

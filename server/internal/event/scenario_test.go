@@ -59,9 +59,9 @@ func (s scenario) createEvent(t *testing.T, start, end string, otherStores ...re
 	return created.ID
 }
 
-func (s scenario) measureEvent(t *testing.T, start, end string, otherStores ...retailstore.Store) event.EffectReport {
+func (s scenario) measureEvent(t *testing.T, start, end string) event.EffectReport {
 	t.Helper()
-	report, err := s.GetEffectReport(t.Context(), s.admin, s.createEvent(t, start, end, otherStores...), "")
+	report, err := s.GetEffectReport(t.Context(), s.admin, s.createEvent(t, start, end), "")
 	require.NoError(t, err)
 	return report
 }

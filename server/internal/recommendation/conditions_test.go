@@ -16,10 +16,11 @@ func newConversionSubject(name string, visitorCount, transactionCount int64) sub
 	}}
 }
 
-func newDwellSubject(name string, priorDwellMs, dwellMs int64) subject {
+// newDwellSubject returns a subject whose prior dwell is 100 s.
+func newDwellSubject(name string, dwellMs int64) subject {
 	return subject{
 		area:    Reference{Name: name},
-		prior:   figure.Sums{DwellVisitors: 1, DwellMs: priorDwellMs},
+		prior:   figure.Sums{DwellVisitors: 1, DwellMs: 100_000},
 		current: figure.Sums{DwellVisitors: 1, DwellMs: dwellMs},
 	}
 }
@@ -59,10 +60,10 @@ func TestFindDwellDrops(t *testing.T) {
 		figures  storeFigures
 		expected []string
 	}{
-		{"a store's drop above the threshold fires", storeFigures{wholeStore: newDwellSubject("", 100_000, 84_999)}, []string{""}},
-		{"an area's drop above the threshold fires", storeFigures{areas: []subject{newDwellSubject("Lighting", 100_000, 60_000)}}, []string{"Lighting"}},
-		{"a drop at the threshold does not fire", storeFigures{wholeStore: newDwellSubject("", 100_000, 85_000)}, nil},
-		{"a rise does not fire", storeFigures{wholeStore: newDwellSubject("", 100_000, 150_000)}, nil},
+		{"a store's drop above the threshold fires", storeFigures{wholeStore: newDwellSubject("", 84_999)}, []string{""}},
+		{"an area's drop above the threshold fires", storeFigures{areas: []subject{newDwellSubject("Lighting", 60_000)}}, []string{"Lighting"}},
+		{"a drop at the threshold does not fire", storeFigures{wholeStore: newDwellSubject("", 85_000)}, nil},
+		{"a rise does not fire", storeFigures{wholeStore: newDwellSubject("", 150_000)}, nil},
 		{"a missing dwell is no drop", storeFigures{wholeStore: subject{prior: figure.Sums{DwellVisitors: 1, DwellMs: 100_000}}}, nil},
 	}
 	for _, testCase := range testCases {

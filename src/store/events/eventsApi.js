@@ -1,7 +1,6 @@
 import { api, callOperation, invalidateOnSuccess } from '../api/api';
 import { defineFiguresQuery } from '../metrics/metricsApi';
 
-/** A deletion invalidates only this tag, so the deleted event's effect is not requested again. */
 export const EVENT_LIST_TAG = { type: 'Event', id: 'list' };
 
 function defineListQuery(operation) {
@@ -24,7 +23,17 @@ const eventsApi = api.injectEndpoints({
     listEvents: build.query(defineListQuery('listEvents')),
     listEventMarkers: build.query(defineListQuery('listEventMarkers')),
     listEventLifts: build.query(defineEffectQuery('listEventLifts')),
-    getEventEffect: build.query(defineEffectQuery('getEventEffect')),
+    getEventEffect: build.query({
+      ...defineFiguresQuery('getEventEffect'),
+      providesTags: effect => [
+        'Figures',
+        'Event',
+        ...(effect?.baselineEvents ?? []).map(({ id }) => ({
+          type: 'Event',
+          id,
+        })),
+      ],
+    }),
     getControlEffect: build.query(defineEffectQuery('getControlEffect')),
     createEvent: build.mutation({
       query: callOperation('createEvent'),
@@ -36,7 +45,9 @@ const eventsApi = api.injectEndpoints({
     }),
     deleteEvent: build.mutation({
       query: callOperation('deleteEvent'),
-      invalidatesTags: invalidateOnSuccess(EVENT_LIST_TAG),
+      // The whole type would also request the effect of the deleted event.
+      invalidatesTags: (_result, error, { id }) =>
+        error ? [] : [EVENT_LIST_TAG, { type: 'Event', id }],
     }),
   }),
 });
