@@ -28,7 +28,7 @@ function deleteRedisNamespace(redisUrl, namespace) {
   return runWithClient(redisUrl, async client => {
     const keys = await client.keys(`*${namespace}*`);
     await Promise.all(keys.map(key => client.del(key)));
-    await client.sRem('asynq:queues', namespace);
+    await client.sRem('asynq:queues', [namespace, `${namespace}-mail`]);
   });
 }
 

@@ -41,6 +41,8 @@ type dependencies struct {
 	db    *gorm.DB
 	redis *redis.Client
 	tasks *queue.Queue
+	// mailTasks has its own workers, so that an unresponsive SMTP server delays no import.
+	mailTasks *queue.Queue
 }
 
 // Run migrates the database, then serves the API on listener and runs the task workers.
@@ -61,15 +63,18 @@ func Run(ctx context.Context, listener net.Listener, options Options) (err error
 	}
 
 	tasks := queue.New(redisClient, options.Settings.RedisNamespace, options.Logger)
-	handlers, backgroundLoops := createServices(dependencies{Options: options, db: db, redis: redisClient, tasks: tasks})
+	mailTasks := queue.New(redisClient, options.Settings.RedisNamespace+"-mail", options.Logger)
+	handlers, backgroundLoops := createServices(dependencies{Options: options, db: db, redis: redisClient, tasks: tasks, mailTasks: mailTasks})
 	router, err := httpapi.NewRouter(handlers, options.Settings, options.Logger)
 	if err != nil {
 		return err
 	}
-	if err := tasks.Start(); err != nil {
-		return err
+	for _, taskQueue := range []*queue.Queue{tasks, mailTasks} {
+		if err := taskQueue.Start(); err != nil {
+			return err
+		}
+		defer taskQueue.Shutdown()
 	}
-	defer tasks.Shutdown()
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, listener, router) })

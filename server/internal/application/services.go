@@ -36,7 +36,7 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 		Now:          deps.Now,
 		JWTSecret:    []byte(deps.Settings.JWTSecret),
 		PasswordCost: deps.PasswordCost,
-		Tasks:        deps.tasks,
+		Tasks:        deps.mailTasks,
 		Mail:         &mail.Sender{Settings: deps.Settings.SMTP},
 		Limiter: &ratelimit.Limiter{
 			Redis:     deps.redis,
@@ -45,7 +45,7 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 		},
 		RateLimitPerAddress: deps.Settings.RateLimitPerAddress,
 	}
-	deps.tasks.RegisterHandler(account.SendCodeTask, handlers.Accounts.SendCode)
+	deps.mailTasks.RegisterHandler(account.SendCodeTask, handlers.Accounts.SendCode)
 
 	handlers.Media = &media.Service{DB: deps.db, Now: deps.Now, Logger: deps.Logger, Directory: deps.Settings.MediaDirectory}
 	loops = append(loops, handlers.Media.RunPurgeLoop)

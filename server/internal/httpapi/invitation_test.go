@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -19,7 +20,7 @@ func TestInviteMember(t *testing.T) {
 	server.SetTime(t, "2024-01-01T00:00:00Z")
 	admin := server.NewClient().CreateOrganisation(t, "test-shop")
 	redisClient, _ := testenv.NewRedis(t)
-	inspector, queueName := asynq.NewInspectorFromRedisClient(redisClient), server.Settings.RedisNamespace
+	inspector, queueName := asynq.NewInspectorFromRedisClient(redisClient), server.Settings.RedisNamespace+"-mail"
 	newRequest := func(t *testing.T, email string) *http.Request {
 		return admin.NewRequest(t, http.MethodPost, "/members", apitest.Object{"email": email, "role": "analyst"})
 	}
@@ -86,6 +87,28 @@ func TestInviteMember(t *testing.T) {
 
 		assert.False(t, admin.Get(t, "/members/"+memberID).GetField("invitationExpiresAt").Exists())
 	})
+}
+
+func TestUnresponsiveSMTPServerDelaysNoImport(t *testing.T) {
+	t.Parallel()
+	// The listener completes TCP handshakes but never sends an SMTP greeting.
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	defer listener.Close()
+	_, port, err := net.SplitHostPort(listener.Addr().String())
+	require.NoError(t, err)
+	server := apitest.StartServerWithSettings(t, map[string]string{"SMTP_PORT": port})
+	admin := server.NewClient().CreateOrganisation(t, "test-shop")
+	for range 20 {
+		admin.CreateEntity(t, "/members", apitest.Object{"email": apitest.NewEmail(), "role": "analyst"})
+	}
+
+	admin.ImportRows(t, admin.CreateStore(t, "Harbor Mall"), "traffic", apitest.Object{"periodStart": "2024-03-01T09:00", "visitorsIn": "1"})
+
+	redisClient, _ := testenv.NewRedis(t)
+	pendingMail, err := asynq.NewInspectorFromRedisClient(redisClient).ListPendingTasks(server.Settings.RedisNamespace + "-mail")
+	require.NoError(t, err)
+	assert.NotEmpty(t, pendingMail)
 }
 
 func TestRedeemInvitation(t *testing.T) {

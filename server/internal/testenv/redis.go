@@ -32,7 +32,7 @@ func NewRedis(t testing.TB) (client *redis.Client, namespace string) {
 		for _, key := range keys {
 			require.NoError(t, client.Del(ctx, key).Err())
 		}
-		require.NoError(t, client.SRem(ctx, "asynq:queues", namespace).Err())
+		require.NoError(t, client.SRem(ctx, "asynq:queues", namespace, namespace+"-mail").Err())
 		require.NoError(t, client.Close())
 	})
 	return client, namespace
