@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   DateStepper,
+  ImportButton,
   IncompleteDaysNote,
   KpiGrid,
   LiveBadge,
@@ -74,12 +75,15 @@ export default function DashboardPage({ store, selectedDate }) {
       badge={date === today && <LiveBadge />}
       subtitle={
         isRecent
-          ? describeOpening(dashboard.opening, t, format)
+          ? describeOpening({ ...store, opening: dashboard.opening }, t, format)
           : store.timeZone
       }
       actions={
         <>
           {isWide && <StoreLinks store={store} date={date} />}
+          {!isPhone && dashboard?.hasData && (
+            <ImportButton isIconOnly storeId={store.id} />
+          )}
           <StoreSetupButton storeId={store.id} />
         </>
       }

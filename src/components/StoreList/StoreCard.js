@@ -87,7 +87,7 @@ function StoreCard({ store, groupNames, isToday, isRecent }) {
             <Badge
               hasDot
               tone={store.opening.status === 'open' ? 'positive' : 'neutral'}
-              label={describeOpening(store.opening, t, format)}
+              label={describeOpening(store, t, format)}
               style={styles.openingBadge}
             />
           )}
