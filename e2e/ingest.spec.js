@@ -90,7 +90,5 @@ test('an admin deletes a wrong day from Data health', async ({
 
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await expect(
-    getVisibleText(page, 'No whole-store traffic yet'),
-  ).toBeVisible();
+  await expect(getVisibleText(page, 'No store traffic yet')).toBeVisible();
 });

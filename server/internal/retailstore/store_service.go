@@ -66,6 +66,8 @@ func (s *Service) UpdateStore(ctx context.Context, scope access.Scope, storeID u
 	if err := scope.RequireAdmin(); err != nil {
 		return Store{}, err
 	}
+	// Converting a large store's time zone can outlast the client's timeout, and must still finish.
+	ctx = context.WithoutCancel(ctx)
 	var updated Store
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		previous, err := LockStore(ctx, tx, scope, storeID)

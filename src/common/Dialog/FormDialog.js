@@ -6,12 +6,16 @@ import OfflineNote from '../OfflineBanner/OfflineNote';
 import Dialog from './Dialog';
 import DiscardDialog from './DiscardDialog';
 
-/** A dialog that submits `form` through `action` (from `useAction`) and asks before discarding it. */
+/**
+ * A dialog that submits `form` through `action` (from `useAction`) and asks before discarding it.
+ * `footer` replaces its two buttons.
+ */
 export default function FormDialog({
   form,
   action,
   submitLabel,
   submitVariant,
+  footer,
   onClose,
   children,
   ...dialogProps
@@ -25,20 +29,22 @@ export default function FormDialog({
     <Dialog
       {...dialogProps}
       footer={
-        <>
-          <Button
-            variant="secondary"
-            label={t('actions.cancel')}
-            onPress={requestClose}
-          />
-          <Button
-            requiresNetwork
-            variant={submitVariant}
-            label={submitLabel}
-            isLoading={action.isRunning}
-            onPress={action.run}
-          />
-        </>
+        footer ?? (
+          <>
+            <Button
+              variant="secondary"
+              label={t('actions.cancel')}
+              onPress={requestClose}
+            />
+            <Button
+              requiresNetwork
+              variant={submitVariant}
+              label={submitLabel}
+              isLoading={action.isRunning}
+              onPress={action.run}
+            />
+          </>
+        )
       }
       onClose={requestClose}
     >

@@ -59,6 +59,16 @@ test('closing an uncopied secret asks first', async () => {
   expect(screen.getByText('Close without copying the key?')).toBeOnTheScreen();
 });
 
+test('a copied secret closes without a question', async () => {
+  await openApiKeys();
+  await createKey();
+  await pressControl('Copy: API key');
+
+  await pressControl('Close');
+
+  expect(screen.queryByText('Your key is ready')).toBeNull();
+});
+
 test('the secret is neither shown again nor stored on the device', async () => {
   await openApiKeys();
   await createKey();

@@ -37,7 +37,7 @@ function createTabletColumns(t, now) {
     {
       key: 'store',
       title: t('dataHealth.store'),
-      flex: 3,
+      flex: 4,
       renderCell: renderStore,
     },
     ...KINDS.map(kind => ({

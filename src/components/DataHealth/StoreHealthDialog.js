@@ -3,7 +3,7 @@ import { Button, Dialog, Note, OfflineNote, Row, TextLink } from '@/common';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import DeleteRecordsDialog from './DeleteRecordsDialog';
+import DeleteRecordsForm from './DeleteRecordsForm';
 import FeedDetails from './FeedDetails';
 import { KINDS } from './feeds';
 import HealthBadge from './HealthBadge';
@@ -11,20 +11,28 @@ import HealthBadge from './HealthBadge';
 export default function StoreHealthDialog({ store, onClose }) {
   const { t } = useTranslation();
   const { openManageSection, openStoreScreen } = useAppNavigation();
-  const deleteDialog = useDisclosure();
+  const deleteForm = useDisclosure();
 
   function closeAndNavigate(openScreen, route) {
     onClose();
     openScreen(route, { storeId: store.id });
   }
 
+  if (deleteForm.isOpen) {
+    return (
+      <Dialog title={t('dataHealth.deleteData')} onClose={deleteForm.close}>
+        <OfflineNote />
+        <DeleteRecordsForm store={store} onClose={deleteForm.close} />
+      </Dialog>
+    );
+  }
   const footer = (
     <>
       <Button
         requiresNetwork
         variant="destructiveOutline"
         label={t('dataHealth.deleteData')}
-        onPress={deleteDialog.open}
+        onPress={deleteForm.open}
       />
       <Button
         requiresNetwork
@@ -35,7 +43,7 @@ export default function StoreHealthDialog({ store, onClose }) {
     </>
   );
   return (
-    <Dialog title={store.name} width={560} footer={footer} onClose={onClose}>
+    <Dialog title={store.name} footer={footer} onClose={onClose}>
       <OfflineNote />
       <Row wrap justify="space-between">
         <HealthBadge store={store} />
@@ -52,9 +60,6 @@ export default function StoreHealthDialog({ store, onClose }) {
       {KINDS.map(kind => (
         <FeedDetails key={kind} store={store} kind={kind} />
       ))}
-      {deleteDialog.isOpen && (
-        <DeleteRecordsDialog store={store} onClose={deleteDialog.close} />
-      )}
     </Dialog>
   );
 }

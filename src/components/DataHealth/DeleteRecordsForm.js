@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   DateTimeField,
-  Dialog,
   Note,
-  OfflineNote,
   QueryView,
   Row,
   SegmentedControl,
@@ -20,7 +18,7 @@ import { KINDS } from './feeds';
 import styles from './styles';
 
 /** Deletes a store's traffic or receipts for a date range, after a confirmation with their count. */
-export default function DeleteRecordsDialog({ store, onClose }) {
+export default function DeleteRecordsForm({ store, onClose }) {
   const { t } = useTranslation();
   const [kind, setKind] = useState(KINDS[0]);
   const [range, setRange] = useState({ from: store.to, to: store.to });
@@ -41,30 +39,9 @@ export default function DeleteRecordsDialog({ store, onClose }) {
         : t(`dataHealth.${kind}.noneFound`)}
     </Note>
   );
-  const footer = (
-    <>
-      <Button
-        variant="secondary"
-        label={t('actions.cancel')}
-        onPress={onClose}
-      />
-      <Button
-        requiresNetwork
-        variant="destructive"
-        label={t(`dataHealth.${kind}.delete`)}
-        disabled={count === 0}
-        onPress={confirmation.open}
-      />
-    </>
-  );
 
   return (
-    <Dialog
-      title={t('dataHealth.deleteData')}
-      footer={footer}
-      onClose={onClose}
-    >
-      <OfflineNote />
+    <>
       <Text color="textMuted">
         {t('dataHealth.deleteIntro', { name: store.name })}
       </Text>
@@ -98,6 +75,20 @@ export default function DeleteRecordsDialog({ store, onClose }) {
       >
         {renderCount}
       </QueryView>
+      <Row wrap gap="md" justify="flex-end">
+        <Button
+          variant="secondary"
+          label={t('actions.cancel')}
+          onPress={onClose}
+        />
+        <Button
+          requiresNetwork
+          variant="destructive"
+          label={t(`dataHealth.${kind}.delete`)}
+          disabled={count === 0}
+          onPress={confirmation.open}
+        />
+      </Row>
       {confirmation.isOpen && (
         <DeleteConfirmation
           store={store}
@@ -108,6 +99,6 @@ export default function DeleteRecordsDialog({ store, onClose }) {
           onClose={confirmation.close}
         />
       )}
-    </Dialog>
+    </>
   );
 }
