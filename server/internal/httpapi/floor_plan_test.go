@@ -79,6 +79,18 @@ func TestFloorPlan(t *testing.T) {
 		assertPlan(t, otherStoreID, newFileID)
 	})
 
+	t.Run("replacing a plan keeps the areas", func(t *testing.T) {
+		otherStoreID := admin.CreateStore(t, "Riverside Park")
+		areasPath := "/stores/" + otherStoreID + "/areas"
+		attachPlan(t, otherStoreID)
+		rect := apitest.Object{"x": 0.1, "y": 0.1, "w": 0.2, "h": 0.2}
+		admin.CreateEntity(t, areasPath, apitest.Object{"name": "Aisle 1", "type": "aisle", "rect": rect})
+
+		attachPlan(t, otherStoreID)
+
+		assert.JSONEq(t, `["Aisle 1"]`, admin.Get(t, areasPath).GetField("items.#.name").Raw)
+	})
+
 	t.Run("deleting a store removes its plan", func(t *testing.T) {
 		otherStoreID := admin.CreateStore(t, "Airport Plaza")
 		otherFileID := attachPlan(t, otherStoreID)

@@ -18,6 +18,7 @@ export default function Page({
   toolbar,
   panel,
   isScrollable = true,
+  scrollRef,
   children,
   ...headerProps
 }) {
@@ -53,6 +54,7 @@ export default function Page({
         </Column>
         {isScrollable ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, contentStyle]}

@@ -6,7 +6,7 @@ import { resolveRange } from '@/utils/dateRanges';
 import { addToDate, countDays, MIN_YEAR } from '@/utils/dates';
 
 /** Moves a range by its own length. Its label opens the `DateRangeDialog`. */
-export default function RangeStepper({ value, today, style, onChange }) {
+export default function RangeStepper({ value, today, onChange }) {
   const { t } = useTranslation();
   const dialog = useDisclosure();
   const { from, to } = resolveRange(value, today);
@@ -32,7 +32,6 @@ export default function RangeStepper({ value, today, style, onChange }) {
         nextLabel={t(isOneDay ? 'dateRange.nextDay' : 'transactions.nextRange')}
         hasPrevious={from > `${MIN_YEAR}-01-01`}
         hasNext={to < today}
-        style={style}
         onStep={moveRange}
         onLabelPress={dialog.open}
       />

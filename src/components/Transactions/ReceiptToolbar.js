@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
-import { FilterChip, PickerChip, Row, SearchField } from '@/common';
+import { Column, FilterChip, PickerChip, Row, SearchField } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
 import { describeClip } from '@/utils/clips';
@@ -20,7 +20,6 @@ function PeriodControl({ store, filter }) {
       <RangeStepper
         value={filter.range}
         today={filter.today}
-        style={styles.fill}
         onChange={filter.setRange}
       />
     );
@@ -55,9 +54,9 @@ export default function ReceiptToolbar({ store, filter, registers }) {
 
   return (
     <Row wrap>
-      <Row style={isPhone ? styles.phonePeriod : styles.period}>
+      <Column style={isPhone ? styles.phonePeriod : styles.period}>
         <PeriodControl store={store} filter={filter} />
-      </Row>
+      </Column>
       <PickerChip
         icon={isPhone ? undefined : 'cash-register'}
         title={t('transactions.register')}

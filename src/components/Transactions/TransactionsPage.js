@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListSkeleton, Page, QueryView } from '@/common';
+import { Card, ListSkeleton, LiveBadge, Page, QueryView } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { getVisibleData } from '@/store/api/getVisibleData';
@@ -53,6 +53,7 @@ export default function TransactionsPage({ store, initialFilter }) {
       isScrollable={false}
       title={t('transactions.title')}
       subtitle={store.name}
+      badge={filter.params.to >= filter.today && <LiveBadge />}
       toolbar={
         <ReceiptToolbar
           store={store}

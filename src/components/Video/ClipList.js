@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
@@ -64,11 +65,15 @@ function ClipRow({ store, clip, browser }) {
 /** The selected camera's clips of the day: a side panel on a wide window, else a card. */
 export default function ClipList({ store, browser, upload }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { isWide } = useBreakpoint();
   const isAdmin = useSelector(selectIsAdmin);
   const titles = {
     title: t('video.clips'),
-    subtitle: `${browser.clip.camera} · ${useFormat().date(browser.date, 'long')}`,
+    subtitle: compact([
+      browser.clip?.camera,
+      format.date(browser.date, 'long'),
+    ]).join(' · '),
   };
 
   const content = (
@@ -77,6 +82,9 @@ export default function ClipList({ store, browser, upload }) {
         {browser.cameraClips.map(clip => (
           <ClipRow key={clip.id} store={store} clip={clip} browser={browser} />
         ))}
+        {!browser.clip && browser.query.currentData && (
+          <Text color="textMuted">{t('video.empty.dayTitle')}</Text>
+        )}
       </Column>
       {isAdmin && <Note>{t('video.limits')}</Note>}
     </>

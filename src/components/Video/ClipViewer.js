@@ -1,14 +1,11 @@
-import { useMemo } from 'react';
+import map from 'lodash/map';
 import { Card, CardHeader } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
-import {
-  getPageItems,
-  useListTransactionsInfiniteQuery,
-} from '@/store/transactions/transactionsApi';
-import { describeClip, getClipPosition } from '@/utils/clips';
+import { describeClip } from '@/utils/clips';
 import ClipActions from './ClipActions';
 import ClipReceipts from './ClipReceipts';
 import ClipTimeline from './ClipTimeline';
+import { useClipReceipts } from './useClipReceipts';
 import { usePlayback } from './usePlayback';
 import VideoPlayer from './VideoPlayer/VideoPlayer';
 
@@ -17,20 +14,7 @@ export default function ClipViewer({ store, browser }) {
   const format = useFormat();
   const { clip } = browser;
   const playback = usePlayback(browser);
-  const receiptsQuery = useListTransactionsInfiniteQuery({
-    storeId: store.id,
-    clipId: clip.id,
-  });
-  const receipts = useMemo(
-    () =>
-      getPageItems(receiptsQuery.data)
-        .map(receipt => ({
-          ...receipt,
-          positionSec: getClipPosition(clip, receipt.time),
-        }))
-        .reverse(),
-    [clip, receiptsQuery.data],
-  );
+  const receipts = useClipReceipts(clip);
 
   return (
     <>
@@ -38,7 +22,7 @@ export default function ClipViewer({ store, browser }) {
         store={store}
         clip={clip}
         playback={playback}
-        markerPositionsSec={receipts.map(receipt => receipt.positionSec)}
+        markerPositionsSec={map(receipts, 'positionSec')}
       />
       <Card gap="sm">
         <CardHeader
@@ -48,10 +32,10 @@ export default function ClipViewer({ store, browser }) {
           <ClipActions
             store={store}
             browser={browser}
-            hasReceipts={receipts.length > 0}
+            hasReceipts={receipts?.length > 0}
           />
         </CardHeader>
-        {receiptsQuery.data && (
+        {receipts && (
           <ClipReceipts store={store} receipts={receipts} playback={playback} />
         )}
         <ClipTimeline

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import times from 'lodash/times';
 import { buildMember } from '../../../dev/fakeOperations/accounts';
 import { buildClip } from '../../../dev/fakeOperations/clips';
 import { buildStore } from '../../../dev/fakeOperations/stores';
@@ -154,6 +155,17 @@ describe('receipts', () => {
     await pressControl('15:36:12 · €90.75', 'radio');
 
     expect(getVideo()).toHaveProp('lastSeekSec', 192);
+  });
+
+  test('a clip lists more than one page of receipts', async () => {
+    await openVideo({
+      transactions: times(101, index => ({
+        ...transactions[0],
+        id: String(index),
+      })),
+    });
+
+    expect(screen.getAllByText('15:36:12 · €90.75')).toHaveLength(101);
   });
 
   test('See receipts lists only those during the clip', async () => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { HeaderButton, Page, QueryView, UploadProgress } from '@/common';
@@ -28,7 +29,7 @@ export default function VideoPage({ store, initialClip, initialStartSec }) {
     confirmLabel: t('video.leave.confirm'),
     cancelLabel: t('video.leave.cancel'),
   });
-  const hasPanel = isWide && Boolean(clip);
+  const hasPanel = isWide && Boolean(date);
   const clipList = <ClipList store={store} browser={browser} upload={upload} />;
   const uploadButtonProps = isAdmin && {
     requiresNetwork: true,
@@ -38,8 +39,15 @@ export default function VideoPage({ store, initialClip, initialStartSec }) {
     onPress: pickClip,
   };
 
+  // On a narrow window the clip list scrolls the player and the upload out of view.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0 });
+  }, [clip?.id, upload.file]);
+
   return (
     <Page
+      scrollRef={scrollRef}
       query={query}
       title={t('video.title')}
       subtitle={

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/common';
@@ -85,7 +86,8 @@ export function useClipUpload(store, browser) {
           initialDetails={{
             camera: browser.clip?.camera ?? '',
             recordedAt:
-              findTimeInFileName(pickedFile.name, store.timeZone) ?? Date.now(),
+              findTimeInFileName(pickedFile.name, store.timeZone) ??
+              moment().startOf('minute').toISOString(),
           }}
           onSubmit={startUpload}
           onClose={discardPickedFile}

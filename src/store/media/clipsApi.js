@@ -1,6 +1,6 @@
 import { api, callOperation, invalidateOnSuccess } from '../api/api';
 
-export const clipsApi = api.injectEndpoints({
+const clipsApi = api.injectEndpoints({
   endpoints: build => ({
     getClipIndex: build.query({
       query: callOperation('getClipIndex'),

@@ -1,8 +1,14 @@
 import { api, callOperation } from '../api/api';
+import { getStoreFiguresTag } from '../metrics/metricsApi';
 
 const PAGE_SIZE = 100;
 
-export const transactionsApi = api.injectEndpoints({
+/** A receipt names the clips that cover it, and a filter can name a clip. */
+function getTags(_result, _error, { storeId }) {
+  return [getStoreFiguresTag(storeId), 'Clip'];
+}
+
+const transactionsApi = api.injectEndpoints({
   endpoints: build => ({
     listTransactions: build.infiniteQuery({
       query: ({ queryArg, pageParam }) => ({
@@ -13,12 +19,11 @@ export const transactionsApi = api.injectEndpoints({
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,
       },
-      // Each receipt names the clips that cover it.
-      providesTags: ['Figures', 'Clip'],
+      providesTags: getTags,
     }),
     getTransactionSummary: build.query({
       query: callOperation('getTransactionSummary'),
-      providesTags: ['Figures', 'Clip'],
+      providesTags: getTags,
     }),
   }),
 });
