@@ -68,17 +68,12 @@ func (s *Service) resolveFilter(ctx context.Context, scope access.Scope, filter 
 	return selected, nil
 }
 
-// buildQuery selects the receipts after cursor, which is nil for the first page.
-func (s selection) buildQuery(db *gorm.DB, cursor *pageCursor) *gorm.DB {
+func (s selection) buildQuery(db *gorm.DB) *gorm.DB {
 	query := db.Table("transactions").
-		Where("store_id = ? AND occurred_at >= ?", s.store.ID, s.start).
+		Where("store_id = ? AND occurred_at >= ? AND occurred_at < ?", s.store.ID, s.start, s.end).
 		Where("local_time >= ? AND local_time < ?", s.dates.From.Time(), s.dates.To.AddDays(1).Time())
 	if s.search != "" {
 		query = query.Where(`strpos(lower(receipt_no), lower(?::text COLLATE "C")) > 0`, s.search)
 	}
-	// Given both upper bounds, PostgreSQL can start at end and read every earlier page again.
-	if cursor == nil || !cursor.occurredAt.Before(s.end) {
-		return query.Where("occurred_at < ?", s.end)
-	}
-	return query.Where("(occurred_at, id) < (?, ?)", cursor.occurredAt, cursor.id)
+	return query
 }

@@ -45,10 +45,14 @@ func (s *Service) ListReceipts(ctx context.Context, scope access.Scope, filter F
 	if err != nil {
 		return Page{}, err
 	}
-	query := selected.buildQuery(s.DB.WithContext(ctx), cursor).
+	query := selected.buildQuery(s.DB.WithContext(ctx)).
 		Select("*, (SELECT name FROM areas WHERE areas.id = area_id) AS area_name")
 	if filter.Register != "" {
 		query = query.Where("register = ?", filter.Register)
+	}
+	if cursor != nil {
+		// Only a row comparison lets the index scan start at the cursor.
+		query = query.Where("(occurred_at, id) < (?, ?)", cursor.occurredAt, cursor.id)
 	}
 
 	page := Page{Currency: selected.store.Currency}

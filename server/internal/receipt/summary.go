@@ -27,7 +27,7 @@ func (s *Service) SummarizeReceipts(ctx context.Context, scope access.Scope, fil
 		Transactions     int64
 		SalesThousandths int64
 	}
-	err = selected.buildQuery(s.DB.WithContext(ctx), nil).
+	err = selected.buildQuery(s.DB.WithContext(ctx)).
 		Select("register, count(*) AS transactions, sum(total_thousandths)::bigint AS sales_thousandths").
 		Group("register").Order("length(register), register").Find(&rows).Error
 	if err != nil {
