@@ -91,9 +91,18 @@ export function createApiClient(baseURL) {
     /** @returns {Promise<Schemas['Dashboard']>} */
     getDashboard: ({ id, ...params }) =>
       http.get(`/stores/${id}/dashboard`, params),
+    /** @returns {Promise<Schemas['Trend']>} */
+    getMetrics: params => http.get('/metrics', params),
     listIncompleteDays: params => http.get('/incomplete-days', params),
 
     // Ranking, peak hours and forecast
+
+    /** @returns {Promise<Schemas['Ranking']>} */
+    getRanking: params => http.get('/ranking', params),
+    /** @returns {Promise<Schemas['PeakHours']>} */
+    getPeakHours: params => http.get('/peak-hours', params),
+    /** @returns {Promise<Schemas['Forecast']>} */
+    getForecast: params => http.get('/forecast', params),
 
     // Imports
 

@@ -60,6 +60,7 @@ export { default as Sparkline } from './Sparkline/Sparkline';
 export { Column, Divider, Row, Spacer } from './Stack/Stack';
 export { default as DateStepper } from './Stepper/DateStepper';
 export { default as Stepper } from './Stepper/Stepper';
+export { default as YearStepper } from './Stepper/YearStepper';
 export { default as StoreLoader } from './StoreLoader/StoreLoader';
 export { default as StoreChecklist } from './StorePicker/StoreChecklist';
 export { default as StorePickerChip } from './StorePicker/StorePickerChip';

@@ -10,6 +10,7 @@ const OPTIONS_BY_STYLE = {
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
+  year: { year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   shortMonthYear: { month: 'short', year: 'numeric' },
   month: { month: 'long' },

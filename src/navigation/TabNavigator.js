@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 import Account from '@/components/Account/Account';
+import Analytics from '@/components/Analytics/Analytics';
 import Events from '@/components/Events/Events';
 import Recommendations from '@/components/Recommendations/Recommendations';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -32,6 +33,7 @@ export default function TabNavigator() {
       }}
     >
       <Tab.Screen name={ROUTES.stores} component={StoresNavigator} />
+      <Tab.Screen name={ROUTES.analytics} component={Analytics} />
       <Tab.Screen name={ROUTES.events} component={Events} />
       <Tab.Screen name={ROUTES.tips} component={Recommendations} />
       {isAdmin && (

@@ -2,7 +2,8 @@ import { addToDate, getEndOf, getStartOf, getYear } from './dates';
 
 const MAX_RANGE_YEAR_COUNT = 10;
 
-function getWholePeriod(date, unit) {
+/** Returns the `{from, to}` of the month or year (`unit`) that contains `date`. */
+export function getWholePeriod(date, unit) {
   return { from: getStartOf(date, unit), to: getEndOf(date, unit) };
 }
 

@@ -6,7 +6,7 @@ import styles from './styles';
 /** `items` are `{mark, label}`, where `mark` is a key of `MARK_STYLES`. */
 export default function ChartLegend({ items }) {
   return (
-    <Row wrap style={styles.legend}>
+    <Row wrap gap={null} style={styles.legend}>
       {items.map(({ mark, label }) => (
         <Row key={mark} gap={6}>
           <SeriesMark mark={mark} />

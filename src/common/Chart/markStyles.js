@@ -14,6 +14,8 @@ export const MARK_STYLES = {
     strokeWidth: 1.5,
     strokeDasharray: '5 4',
   },
+  ring: { r: 4, fill: colors.surface, stroke: colors.brand, strokeWidth: 2 },
+  band: { fill: colors.brand, fillOpacity: 0.18 },
   bar: { fill: colors.brand },
   partialBar: { fill: colors.brandPartial, stroke: colors.brand },
   comparisonBar: {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { isRangeTooLong, resolveRange } from '@/utils/dateRanges';
 import { countDays, getStartOf } from '@/utils/dates';
 import Button from '../Button/Button';
 import Dialog from '../Dialog/Dialog';
 import Note from '../Note/Note';
-import { Column } from '../Stack/Stack';
+import { Column, Row } from '../Stack/Stack';
 import Text from '../Text/Text';
 import PresetList from './PresetList';
 import RangeCalendar from './RangeCalendar';
@@ -16,17 +16,19 @@ import styles from './styles';
 
 /**
  * Picks a range: `value` is `{preset}` or `{from, to}`, and `today` is the stores' date.
- * `describeRange({from, to})` can add a line below the day count.
+ * `renderRangeNote({from, to})` can add a line below the day count. With `eventFilter`
+ * (`{storeIds}`), the days that have an event get a dot.
  */
 export default function DateRangeDialog({
   value,
   today,
-  describeRange,
+  eventFilter,
+  renderRangeNote,
   onChange,
   onClose,
 }) {
   const { t } = useTranslation();
-  const { isWide, pagePadding } = useBreakpoint();
+  const { isPhone, isWide, pagePadding } = useBreakpoint();
   const [draft, setDraft] = useState(value);
   const range = resolveRange(draft, today);
   const [lastVisibleMonth, setLastVisibleMonth] = useState(
@@ -54,7 +56,7 @@ export default function DateRangeDialog({
 
   const footer = (
     <>
-      <Column fill>
+      <Column fill={!isPhone} style={isPhone && styles.phoneSummary}>
         {isTooLong ? (
           <Note tone="negative">{t('errors.rangeTooLong')}</Note>
         ) : (
@@ -62,20 +64,26 @@ export default function DateRangeDialog({
             {t('dateRange.dayCount', { count: countDays(range) })}
           </Text>
         )}
-        {describeRange && (
-          <Text variant="caption" color="textMuted">
-            {describeRange(range)}
-          </Text>
-        )}
+        {!isTooLong && renderRangeNote?.(range)}
       </Column>
+      {eventFilter && isWide && (
+        <Row gap={6} style={styles.eventLegend}>
+          <View style={styles.eventDot} />
+          <Text variant="caption" color="textMuted">
+            {t('dateRange.eventDay')}
+          </Text>
+        </Row>
+      )}
       <Button
         variant="secondary"
         label={t('actions.cancel')}
+        style={isPhone && styles.phoneButton}
         onPress={onClose}
       />
       <Button
         label={t('actions.apply')}
         disabled={isTooLong}
+        style={isPhone && styles.phoneButton}
         onPress={applyDraft}
       />
     </>
@@ -103,6 +111,7 @@ export default function DateRangeDialog({
           <RangeCalendar
             range={range}
             today={today}
+            eventFilter={eventFilter}
             lastMonth={lastVisibleMonth}
             monthCount={isWide ? 2 : 1}
             onMonthChange={setLastVisibleMonth}

@@ -19,6 +19,7 @@ const CELL_COUNT = 42;
 function DayCell({
   date,
   range: { from, to },
+  events,
   isToday,
   startsRow,
   endsRow,
@@ -27,11 +28,14 @@ function DayCell({
   const format = useFormat();
   const isInRange = from <= date && date <= to;
   const isRangeEnd = date === from || date === to;
+  const eventNames = events
+    .filter(event => event.from <= date && date <= event.to)
+    .map(event => event.name);
   const unselectedColor = isToday ? 'primary' : 'text';
 
   return (
     <Touchable
-      aria-label={format.date(date, 'full')}
+      aria-label={[format.date(date, 'full'), ...eventNames].join(', ')}
       aria-selected={isInRange}
       style={[
         styles.cell,
@@ -49,12 +53,21 @@ function DayCell({
         >
           {Number(date.slice(-2))}
         </Text>
+        {eventNames.length > 0 && (
+          <View
+            style={[
+              styles.eventDot,
+              styles.dayDot,
+              isRangeEnd && styles.rangeEndDot,
+            ]}
+          />
+        )}
       </View>
     </Touchable>
   );
 }
 
-export default function MonthGrid({ month, range, today, onSelect }) {
+export default function MonthGrid({ month, range, events, today, onSelect }) {
   const format = useFormat();
   const lastDate = getEndOf(month, 'month');
   const firstMonday = getStartOf(month, 'isoWeek');
@@ -89,6 +102,7 @@ export default function MonthGrid({ month, range, today, onSelect }) {
                 key={date}
                 date={date}
                 range={range}
+                events={events}
                 isToday={date === today}
                 startsRow={index === 0 || date === month}
                 endsRow={index === 6 || date === lastDate}

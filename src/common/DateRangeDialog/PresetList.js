@@ -4,12 +4,13 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { RANGE_PRESETS } from '@/utils/dateRanges';
 import FilterChip from '../Chip/FilterChip';
 import OptionRow from '../OptionDialog/OptionRow';
+import { Row } from '../Stack/Stack';
 import styles from './styles';
 
 /** An undefined `preset` is a custom range. */
 export default function PresetList({ preset, onSelect }) {
   const { t } = useTranslation();
-  const { isWide, pagePadding } = useBreakpoint();
+  const { isPhone, isWide, pagePadding } = useBreakpoint();
   const Option = isWide ? OptionRow : FilterChip;
 
   const options = [...RANGE_PRESETS, undefined].map(option => (
@@ -21,18 +22,21 @@ export default function PresetList({ preset, onSelect }) {
     />
   ));
 
-  return isWide ? (
-    <View style={styles.presetColumn}>{options}</View>
-  ) : (
+  if (isWide) {
+    return <View style={styles.presetColumn}>{options}</View>;
+  }
+  const rowStyle = [styles.presetRow, { paddingHorizontal: pagePadding }];
+  return isPhone ? (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={[
-        styles.presetRow,
-        { paddingHorizontal: pagePadding },
-      ]}
+      contentContainerStyle={rowStyle}
     >
       {options}
     </ScrollView>
+  ) : (
+    <Row wrap style={rowStyle}>
+      {options}
+    </Row>
   );
 }

@@ -2,7 +2,8 @@ import times from 'lodash/times';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
-import { addToDate, MAX_YEAR, MIN_YEAR } from '@/utils/dates';
+import { useListEventMarkersQuery } from '@/store/events/eventsApi';
+import { addToDate, getEndOf, MAX_YEAR, MIN_YEAR } from '@/utils/dates';
 import { IconButton } from '../Button/Button';
 import { Column, Row } from '../Stack/Stack';
 import Text from '../Text/Text';
@@ -13,6 +14,7 @@ import styles from './styles';
 export default function RangeCalendar({
   lastMonth,
   monthCount,
+  eventFilter,
   onMonthChange,
   ...gridProps
 }) {
@@ -20,6 +22,10 @@ export default function RangeCalendar({
   const format = useFormat();
   const months = times(monthCount, index =>
     addToDate(lastMonth, index + 1 - monthCount, 'month'),
+  );
+  const markersQuery = useListEventMarkersQuery(
+    { ...eventFilter, from: months[0], to: getEndOf(lastMonth, 'month') },
+    { skip: !eventFilter },
   );
   const stepMonth = step => onMonthChange(addToDate(lastMonth, step, 'month'));
 
@@ -52,7 +58,11 @@ export default function RangeCalendar({
               )}
             </View>
           </Row>
-          <MonthGrid month={month} {...gridProps} />
+          <MonthGrid
+            month={month}
+            events={markersQuery.data?.items ?? []}
+            {...gridProps}
+          />
         </Column>
       ))}
     </Row>

@@ -38,4 +38,16 @@ export default StyleSheet.create({
     borderRadius: radii.control,
   },
   rangeEndDay: { backgroundColor: colors.primary },
+  eventDot: {
+    width: 5,
+    height: 5,
+    backgroundColor: colors.primary,
+    borderRadius: radii.pill,
+  },
+  dayDot: { position: 'absolute', bottom: spacing.xs },
+  rangeEndDot: { backgroundColor: colors.onNavy },
+  eventLegend: { marginRight: spacing.md },
+  // Two lines high, so that the sheet does not move when the range note arrives.
+  phoneSummary: { width: '100%', minHeight: 34, justifyContent: 'center' },
+  phoneButton: { flex: 1 },
 });

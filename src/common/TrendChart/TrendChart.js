@@ -1,16 +1,24 @@
 import isNil from 'lodash/isNil';
 import max from 'lodash/max';
 import { View } from 'react-native';
+import { Circle } from 'react-native-svg';
+import BandSeries from '../Chart/BandSeries';
 import ChartFrame from '../Chart/ChartFrame';
 import LineSeries from '../Chart/LineSeries';
+import { MARK_STYLES } from '../Chart/markStyles';
 import styles from './styles';
 
 const MIN_LABEL_SPACING = 72;
 
-/** A line over a dashed comparison line. It also takes `ChartFrame`'s props. */
+/**
+ * A line over a dashed comparison line, or over a band between `bounds` (`{lowerBound,
+ * upperBound}` for each value). `hasRing(index)` marks a value. It also takes `ChartFrame`'s props.
+ */
 export default function TrendChart({
   values,
   comparisonValues = [],
+  bounds,
+  hasRing,
   ...frameProps
 }) {
   function renderCursor({ getX, getY, top, bottom }, index) {
@@ -39,6 +47,7 @@ export default function TrendChart({
       renderCursor={renderCursor}
       renderMarks={({ getX, getY }) => (
         <>
+          {bounds && <BandSeries bounds={bounds} getX={getX} getY={getY} />}
           <LineSeries
             mark="comparisonLine"
             values={comparisonValues}
@@ -46,6 +55,18 @@ export default function TrendChart({
             getY={getY}
           />
           <LineSeries values={values} getX={getX} getY={getY} />
+          {values.map(
+            (value, index) =>
+              !isNil(value) &&
+              hasRing?.(index) && (
+                <Circle
+                  key={index}
+                  cx={getX(index)}
+                  cy={getY(value)}
+                  {...MARK_STYLES.ring}
+                />
+              ),
+          )}
         </>
       )}
     />

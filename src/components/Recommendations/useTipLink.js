@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ROUTES } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { selectionChanged } from '@/store/filters/filtersSlice';
+import { filtersChanged, selectionChanged } from '@/store/filters/filtersSlice';
 
 /** Returns the `{label, open}` of the screen that shows what a tip reports. */
 export function useTipLink(
@@ -33,7 +33,14 @@ export function useTipLink(
     label: t('tips.links.trend'),
     open() {
       dispatch(selectionChanged(storeId));
-      navigation.navigate(ROUTES.analytics, { metric: 'avgDwellSec' });
+      dispatch(
+        filtersChanged({
+          segment: 'trend',
+          metric: 'avgDwellSec',
+          compare: 'previousPeriod',
+        }),
+      );
+      navigation.navigate(ROUTES.analytics);
     },
   };
 }

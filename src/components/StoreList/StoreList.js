@@ -1,14 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import {
-  Button,
-  EmptyState,
-  HeaderButton,
-  LiveBadge,
-  Page,
-  QueryView,
-} from '@/common';
+import { HeaderButton, LiveBadge, Page, QueryView } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useClockPolling } from '@/hooks/useClockPolling';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,6 +14,7 @@ import {
   selectIsAdmin,
   selectOrganisation,
 } from '@/store/session/sessionSlice';
+import NoStores from './NoStores';
 import StoreGrid from './StoreGrid';
 import StoreListSkeleton from './StoreListSkeleton';
 import StoreListToolbar from './StoreListToolbar';
@@ -43,27 +37,6 @@ export default function StoreList({ navigation }) {
   const query = useListStoresQuery({ storeIds, currency }, useClockPolling());
 
   const hasStores = stores.length > 0;
-  const addButtonProps = {
-    requiresNetwork: true,
-    icon: 'plus',
-    label: t('stores.add'),
-    onPress: () => navigation.navigate(ROUTES.storeSetup),
-  };
-  const emptyState = isAdmin ? (
-    <EmptyState
-      illustration="stores"
-      title={t('stores.firstStoreTitle')}
-      message={t('stores.firstStoreMessage')}
-    >
-      <Button {...addButtonProps} />
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="storefront-outline"
-      title={t('stores.unassignedTitle')}
-      message={t('stores.unassignedMessage')}
-    />
-  );
 
   return (
     <Page
@@ -76,7 +49,17 @@ export default function StoreList({ navigation }) {
           ? `${organisation.name} · ${format.date(today, isPhone ? 'weekdayDayMonth' : 'full')}`
           : organisation.name
       }
-      actions={isAdmin && hasStores && <HeaderButton {...addButtonProps} />}
+      actions={
+        isAdmin &&
+        hasStores && (
+          <HeaderButton
+            requiresNetwork
+            icon="plus"
+            label={t('stores.add')}
+            onPress={() => navigation.navigate(ROUTES.storeSetup)}
+          />
+        )
+      }
       toolbar={
         stores.length > 1 && (
           <StoreListToolbar
@@ -93,7 +76,7 @@ export default function StoreList({ navigation }) {
       <QueryView fill query={query} skeleton={<StoreListSkeleton />}>
         {overview =>
           overview.items.length === 0 ? (
-            emptyState
+            <NoStores />
           ) : (
             <StoreGrid
               query={query}

@@ -3,6 +3,7 @@ import merge from 'lodash/merge';
 export default merge(
   {},
   require('./account.json'),
+  require('./analytics.json'),
   require('./common.json'),
   require('./currencies.json'),
   require('./dateRange.json'),

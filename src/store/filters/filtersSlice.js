@@ -5,8 +5,16 @@ const initialState = {
   selectionId: null,
   /** `{preset}`, which follows the current date, or a fixed `{from, to}`. */
   range: { preset: 'last28Days' },
+  /** Until the member picks a range, the year view shows the whole current year. */
+  hasPickedRange: false,
   /** Null lets the server choose among the selection's currencies. */
   currency: null,
+
+  // Analytics
+  segment: 'trend',
+  metric: 'traffic',
+  granularity: 'day',
+  compare: 'previousPeriod',
 };
 
 /** The filters that persist across the segments and tabs. */
@@ -14,7 +22,11 @@ export const filtersSlice = createSlice({
   name: 'filters',
   initialState,
   reducers: {
-    filtersChanged: (state, { payload }) => ({ ...state, ...payload }),
+    filtersChanged: (state, { payload }) => ({
+      ...state,
+      ...payload,
+      hasPickedRange: state.hasPickedRange || 'range' in payload,
+    }),
     selectionChanged: (state, { payload: selectionId }) => ({
       ...state,
       selectionId,
