@@ -446,13 +446,7 @@ paths:
           description: The areas.
           content:
             application/json:
-              schema:
-                type: object
-                required: [items]
-                properties:
-                  items:
-                    type: array
-                    items: { $ref: '#/components/schemas/Area' }
+              schema: { $ref: '#/components/schemas/AreaList' }
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createArea
@@ -470,6 +464,30 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Area' }
+        default: { $ref: '#/components/responses/Error' }
+  /stores/{id}/area-changes:
+    post:
+      operationId: applyAreaChanges
+      summary: Save and delete several areas of a store in one transaction (admin)
+      description: |
+        Areas that the request does not name stay as they are. Names must be unique only after
+        all changes, so two areas can swap theirs. Repeating the request changes nothing.
+
+        Refusals: 409 `areaNameTaken`; 422 `areaTooSmall`, `areaOutsidePlan` or `duplicateAreaId`.
+      x-max-body-bytes: 1048576
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AreaChanges' }
+      responses:
+        '200':
+          description: The store's areas by name, after the changes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AreaList' }
         default: { $ref: '#/components/responses/Error' }
   /areas/{id}:
     parameters:
@@ -1615,6 +1633,34 @@ components:
         type: { $ref: '#/components/schemas/AreaType' }
         rect: { $ref: '#/components/schemas/Rect' }
 
+    AreaList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Area' }
+    SavedArea:
+      description: An unknown `id` creates the area. The client chooses a random UUID for it.
+      allOf:
+        - $ref: '#/components/schemas/AreaInput'
+        - type: object
+          required: [id]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+    AreaChanges:
+      type: object
+      required: [saved, deletedIds]
+      properties:
+        saved:
+          type: array
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/SavedArea' }
+        deletedIds:
+          type: array
+          description: An id that the store does not have is ignored.
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/Id' }
     AreaType:
       type: string
       enum: [department, aisle, display]

@@ -43,6 +43,19 @@ func (h *Handlers) DeleteArea(ctx context.Context, request DeleteAreaRequestObje
 	return DeleteArea204Response{}, h.Stores.DeleteArea(ctx, getScope(ctx), request.ID)
 }
 
+func (h *Handlers) ApplyAreaChanges(ctx context.Context, request ApplyAreaChangesRequestObject) (ApplyAreaChangesResponseObject, error) {
+	changes := retailstore.AreaChanges{Saved: convertSlice(request.Body.Saved, decodeSavedArea), DeletedIDs: request.Body.DeletedIds}
+	areas, err := h.Stores.ApplyAreaChanges(ctx, getScope(ctx), request.ID, changes)
+	if err != nil {
+		return nil, err
+	}
+	return ApplyAreaChanges200JSONResponse{Items: convertSlice(areas, encodeArea)}, nil
+}
+
+func decodeSavedArea(area SavedArea) retailstore.SavedArea {
+	return retailstore.SavedArea{ID: area.ID, Input: decodeAreaInput(AreaInput{Name: area.Name, Type: area.Type, Rect: area.Rect})}
+}
+
 func decodeAreaInput(input AreaInput) retailstore.AreaInput {
 	rect := retailstore.Rect{X: input.Rect.X, Y: input.Rect.Y, W: input.Rect.W, H: input.Rect.H}
 	return retailstore.AreaInput{Name: input.Name, Type: string(input.Type), Rect: rect}

@@ -15,6 +15,9 @@ import (
 	"floorsight/server/internal/database"
 )
 
+var errAreaNameTaken = apperror.NewForField(apperror.Conflict, "name", "areaNameTaken",
+	"another area of the store has the same name")
+
 // AreaInput holds the fields of an area that an admin sets.
 type AreaInput struct {
 	Name string
@@ -79,27 +82,39 @@ func (s *Service) DeleteArea(ctx context.Context, scope access.Scope, areaID uui
 }
 
 func upsertArea(ctx context.Context, db *gorm.DB, storeID, areaID uuid.UUID, input AreaInput) (Area, error) {
+	area, err := newArea(storeID, areaID, input)
+	if err != nil {
+		return Area{}, err
+	}
+	err = upsertAreas(db.WithContext(ctx), []Area{area})
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		return Area{}, errAreaNameTaken
+	}
+	return area, err
+}
+
+func upsertAreas(db *gorm.DB, areas []Area) error {
+	if len(areas) == 0 {
+		return nil
+	}
+	onConflict := clause.OnConflict{Columns: []clause.Column{{Name: "store_id"}, {Name: "id"}}, UpdateAll: true}
+	if err := db.Clauses(onConflict).Create(&areas).Error; err != nil {
+		return fmt.Errorf("save areas: %w", err)
+	}
+	return nil
+}
+
+// newArea validates input and returns the row that stores it.
+func newArea(storeID, areaID uuid.UUID, input AreaInput) (Area, error) {
 	if err := input.Rect.Validate(); err != nil {
 		return Area{}, err
 	}
-	area := Area{
+	return Area{
 		ID:      areaID,
 		StoreID: storeID,
 		Name:    strings.TrimSpace(input.Name),
 		NameKey: NormalizeName(input.Name),
 		Type:    input.Type,
 		Rect:    input.Rect,
-	}
-	err := db.WithContext(ctx).Clauses(clause.OnConflict{
-		Columns:   []clause.Column{{Name: "store_id"}, {Name: "id"}},
-		UpdateAll: true,
-	}).Create(&area).Error
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return Area{}, apperror.NewForField(apperror.Conflict, "name", "areaNameTaken",
-			"another area of the store has the name %q", area.Name)
-	}
-	if err != nil {
-		return Area{}, fmt.Errorf("save area: %w", err)
-	}
-	return area, nil
+	}, nil
 }
