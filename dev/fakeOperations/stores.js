@@ -70,6 +70,7 @@ export function createStoreOperations(state) {
 
   return {
     getStoreDirectory: stores.list,
+    getStore: stores.get,
     createStore: stores.create,
     updateStore: stores.update,
     deleteStore: stores.delete,

@@ -2,6 +2,8 @@ import { createApiClient } from '@/api/client';
 import GlyphIcon from '../GlyphIcon';
 import DateTimePicker from './DateTimePicker';
 import * as documents from './documents';
+import Image from './Image';
+import * as images from './images';
 import * as keychain from './keychain';
 import * as permissions from './permissions';
 import { shareCsvFile } from './shareCsvFile';
@@ -18,6 +20,8 @@ export function createBrowserServices() {
     getLocaleTags: () => navigator.languages,
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     Icon: GlyphIcon,
+    Image,
+    images,
     keychain,
     permissions,
     shareCsvFile,

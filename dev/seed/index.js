@@ -1,6 +1,7 @@
 const { seedAreas } = require('./seedAreas');
 const { seedClips } = require('./seedClips');
 const { seedEvents } = require('./seedEvents');
+const { seedFloorPlans } = require('./seedFloorPlans');
 const { seedMembers } = require('./seedMembers');
 const { seedOrganisation } = require('./seedOrganisation');
 const { seedOlderRecords, seedRecentRecords } = require('./seedRecords');
@@ -11,6 +12,7 @@ const { startLiveFeed } = require('./startLiveFeed');
 /** The steps run in this order at every start, so each creates only what is missing. */
 const SEED_STEPS = [
   seedMembers,
+  seedFloorPlans,
   seedAreas,
   seedStoreGroups,
   seedRecentRecords,

@@ -19,6 +19,10 @@ function DateTimePicker({ value, onChange, onClose }) {
   );
 }
 
+function Image({ label, ...props }) {
+  return <View {...props} accessible role="img" aria-label={label} />;
+}
+
 /** A test reads the props of `video`, with `lastSeekSec`, and fires its events. */
 function Video({ ref, ...props }) {
   const [lastSeekSec, setLastSeekSec] = useState();
@@ -40,6 +44,11 @@ export function createFakeServices({ apiClient, session, locale }) {
     getLocaleTags: () => [locale],
     getTimeZone: () => 'America/New_York',
     Icon: GlyphIcon,
+    Image,
+    images: {
+      pickPhoto: jest.fn(async () => null),
+      clearImageCache: jest.fn(async () => {}),
+    },
     keychain: {
       readSession: async () => storedSession,
       async writeSession(newSession) {

@@ -63,6 +63,8 @@ export function createApiClient(baseURL) {
     /** @returns {Promise<{items: Schemas['Store'][]}>} */
     getStoreDirectory: () => http.get('/store-directory'),
     /** @returns {Promise<Schemas['Store']>} */
+    getStore: ({ id }) => http.get(`/stores/${id}`),
+    /** @returns {Promise<Schemas['Store']>} */
     createStore: body => http.post('/stores', body),
     /** @returns {Promise<Schemas['Store']>} */
     updateStore: ({ id, ...body }) => http.put(`/stores/${id}`, body),
@@ -83,6 +85,12 @@ export function createApiClient(baseURL) {
 
     /** @returns {Promise<{items: Schemas['Area'][]}>} */
     listAreas: ({ id }) => http.get(`/stores/${id}/areas`),
+    /** @returns {Promise<Schemas['AreaList']>} */
+    applyAreaChanges: ({ id, ...body }) =>
+      http.post(`/stores/${id}/area-changes`, body),
+    /** @returns {Promise<Schemas['HeatMap']>} */
+    getHeatMap: ({ id, ...params }) =>
+      http.get(`/stores/${id}/heat-map`, params),
 
     // Metrics
 

@@ -8,6 +8,7 @@ export { default as Checkbox } from './Checkbox/Checkbox';
 export { default as CurrencyChip } from './Chip/CurrencyChip';
 export { default as FilterChip } from './Chip/FilterChip';
 export { default as PickerChip } from './Chip/PickerChip';
+export { default as SwitchChip } from './Chip/SwitchChip';
 export { default as DataTable } from './DataTable/DataTable';
 export { default as TableHeader } from './DataTable/TableHeader';
 export { default as TableRow } from './DataTable/TableRow';

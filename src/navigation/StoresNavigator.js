@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import AreaEditor from '@/components/AreaEditor/AreaEditor';
+import HeatMap from '@/components/HeatMap/HeatMap';
 import StoreDashboard from '@/components/StoreDashboard/StoreDashboard';
 import StoreList from '@/components/StoreList/StoreList';
 import StoreSetup from '@/components/StoreSetup/StoreSetup';
@@ -14,6 +16,13 @@ export default function StoresNavigator() {
       <Stack.Screen name={ROUTES.storeList} component={StoreList} />
       <Stack.Screen name={ROUTES.storeSetup} component={StoreSetup} />
       <Stack.Screen name={ROUTES.storeDashboard} component={StoreDashboard} />
+      <Stack.Screen name={ROUTES.heatMap} component={HeatMap} />
+      <Stack.Screen
+        name={ROUTES.areaEditor}
+        component={AreaEditor}
+        // The back swipe of iOS would compete with a drag to the right.
+        options={{ gestureEnabled: false }}
+      />
       <Stack.Screen name={ROUTES.transactions} component={Transactions} />
       <Stack.Screen name={ROUTES.video} component={Video} />
     </Stack.Navigator>

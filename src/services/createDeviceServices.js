@@ -5,6 +5,8 @@ import { getLocales, getTimeZone } from 'react-native-localize';
 import { createApiClient } from '@/api/client';
 import DateTimePicker from './DateTimePicker';
 import * as documents from './documents';
+import Image from './Image';
+import * as images from './images';
 import * as keychain from './keychain';
 import * as permissions from './permissions';
 import { shareCsvFile } from './shareCsvFile';
@@ -21,6 +23,8 @@ export function createDeviceServices() {
     getLocaleTags: () => getLocales().map(locale => locale.languageTag),
     getTimeZone,
     Icon,
+    Image,
+    images,
     keychain,
     permissions,
     shareCsvFile,

@@ -1,4 +1,5 @@
 import {
+  CachesDirectoryPath,
   exists,
   stopUpload,
   unlink,
@@ -63,9 +64,11 @@ export function sendFile(request) {
   return postMultipart({ ...request, file: { uri, name, type: CONTENT_TYPE } });
 }
 
-/** Deletes the copy that a picker makes on iOS. On Android `uri` is the user's own file. */
+/** Deletes a picker's copy of a file. On Android, a `uri` outside the cache is the user's own file. */
 export async function releaseFile({ uri }) {
-  if (Platform.OS === 'ios' && (await exists(getFilePath(uri)))) {
-    await unlink(getFilePath(uri));
+  const path = getFilePath(uri);
+  const isCopy = Platform.OS === 'ios' || path.startsWith(CachesDirectoryPath);
+  if (isCopy && (await exists(path))) {
+    await unlink(path);
   }
 }

@@ -10,6 +10,7 @@ import { releaseFile, sendFile } from './uploads';
 
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
   exists: jest.fn(async () => true),
   stopUpload: jest.fn(),
   unlink: jest.fn(),
@@ -138,6 +139,12 @@ describe('Android', () => {
     const { signal, timeout } = axios.postForm.mock.lastCall[2];
     expect(signal).toBe(request.signal);
     expect(timeout).toBeUndefined();
+  });
+
+  test("releaseFile deletes the photo picker's copy", async () => {
+    await releaseFile({ uri: 'file:///cache/photo.jpg' });
+
+    expect(unlink).toHaveBeenCalledWith('/cache/photo.jpg');
   });
 
   test("releaseFile keeps the user's file", async () => {

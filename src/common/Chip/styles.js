@@ -21,6 +21,7 @@ export default StyleSheet.create({
   label: { flexShrink: 1 },
   pickerChip: { paddingLeft: spacing.md, paddingRight: 10 },
   pickerLabel: { flexGrow: 1, flexShrink: 1 },
+  switch: { marginVertical: -1 },
   count: {
     alignItems: 'center',
     minWidth: 20,

@@ -11,6 +11,7 @@ import styles from './styles';
 /**
  * The details of a selected item, for `Page`'s `panel`: beside the content on a wide window,
  * over it on a narrower one, and a bottom sheet on a phone. With `isModal` it is never beside.
+ * `summary` stays in view while `children` scroll.
  */
 export default function DetailPanel({
   title,
@@ -19,6 +20,8 @@ export default function DetailPanel({
   actions,
   width = sizes.detailPanel,
   isModal,
+  summary,
+  scrollRef,
   onClose,
   children,
 }) {
@@ -62,7 +65,13 @@ export default function DetailPanel({
           />
         )}
       </Row>
+      {summary && (
+        <View style={[styles.summary, { paddingHorizontal: pagePadding }]}>
+          {summary}
+        </View>
+      )}
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.body,

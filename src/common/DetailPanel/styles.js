@@ -11,5 +11,6 @@ export default StyleSheet.create({
   header: { paddingBottom: spacing.lg },
   titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
+  summary: { paddingBottom: spacing.lg },
   body: { flexGrow: 1, gap: spacing.lg },
 });

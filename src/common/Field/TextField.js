@@ -22,6 +22,7 @@ export default function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid = Boolean(error),
   type = 'text',
   icon,
   accessory,
@@ -47,7 +48,7 @@ export default function TextField({
         style={[
           styles.box,
           isFocused && styles.focusedBox,
-          error && styles.invalidBox,
+          isInvalid && styles.invalidBox,
         ]}
       >
         {icon && <Icon name={icon} color="textMuted" />}

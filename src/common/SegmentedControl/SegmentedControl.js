@@ -14,6 +14,7 @@ export default function SegmentedControl({
   value,
   onChange,
   isNavigation,
+  disabled,
   style,
 }) {
   const { isPhone } = useBreakpoint();
@@ -34,6 +35,7 @@ export default function SegmentedControl({
             {...(isNavigation
               ? { role: 'tab', 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
+            disabled={disabled}
             hitSlop={HIT_SLOP}
             style={[
               styles.segment,

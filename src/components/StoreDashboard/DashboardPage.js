@@ -21,6 +21,7 @@ import { getVisibleData } from '@/store/api/getVisibleData';
 import { useGetDashboardQuery } from '@/store/metrics/metricsApi';
 import { getLocalDate } from '@/utils/dates';
 import { getMetricChange } from '@/utils/metrics';
+import AreaTableCard from '../AreaTable/AreaTableCard';
 import { describeOpening } from '../StoreList/describeOpening';
 import SilentFeedNote from '../StoreList/SilentFeedNote';
 import ComparisonNote from './ComparisonNote';
@@ -134,6 +135,7 @@ export default function DashboardPage({ store, selectedDate }) {
                   dashboard={dashboard}
                   isToday={dashboard.date === today}
                 />
+                <AreaTableCard store={store} dashboard={dashboard} />
               </Row>
             ) : (
               <EmptyDay

@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Row } from '@/common';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { ROUTES } from '@/navigation/routes';
 import { selectCanViewVideo } from '@/store/session/sessionSlice';
 import styles from './styles';
 
 function StoreLink({ routeName, params, ...buttonProps }) {
   const navigation = useNavigation();
+  const { isPhone } = useBreakpoint();
   return (
     <Button
       {...buttonProps}
       variant="secondary"
-      style={styles.storeLink}
+      style={[styles.storeLink, isPhone && styles.phoneStoreLink]}
       onPress={() => navigation.navigate(routeName, params)}
     />
   );
@@ -24,6 +26,12 @@ export default function StoreLinks({ store: { id: storeId }, date }) {
   const canViewVideo = useSelector(selectCanViewVideo);
   return (
     <Row wrap>
+      <StoreLink
+        icon="floor-plan"
+        label={t('heatMap.title')}
+        routeName={ROUTES.heatMap}
+        params={{ storeId }}
+      />
       <StoreLink
         icon="receipt-text-outline"
         label={t('transactions.title')}

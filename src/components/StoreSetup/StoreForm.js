@@ -14,6 +14,8 @@ import {
   useUpdateStoreMutation,
 } from '@/store/stores/storesApi';
 import { showSuccessToast } from '@/utils/toast';
+import FloorPlanCard from '../FloorPlan/FloorPlanCard';
+import { useFloorPlanUpload } from '../FloorPlan/useFloorPlanUpload';
 import CorrectionDialog from './CorrectionDialog';
 import DeleteStoreCard from './DeleteStoreCard';
 import DetailsCard from './DetailsCard';
@@ -37,7 +39,11 @@ export default function StoreForm({ store }) {
       store ?? createStoreDraft(maxBy(stores, 'createdAt'), getTimeZone()),
     ),
   );
-  const { allowLeaving, discardDialog } = useLeaveGuard(form.formState.isDirty);
+  // Leaving the screen, as a save does, would cancel the upload.
+  const upload = useFloorPlanUpload(store?.id);
+  const { allowLeaving, discardDialog } = useLeaveGuard(
+    form.formState.isDirty || upload.isRunning,
+  );
   const correctionDialog = useDisclosure();
   const [createStore] = useCreateStoreMutation();
   const [updateStore] = useUpdateStoreMutation();
@@ -68,6 +74,7 @@ export default function StoreForm({ store }) {
       requiresNetwork
       icon="check"
       label={t(store ? 'actions.saveChanges' : 'storeSetup.create')}
+      disabled={upload.isRunning}
       isLoading={save.isRunning}
       onPress={() => requestSave()}
     />
@@ -94,6 +101,7 @@ export default function StoreForm({ store }) {
       <Layout gap={cardGap} align="stretch">
         <Column fill={isWide} gap={cardGap}>
           <DetailsCard form={form} />
+          <FloorPlanCard store={store} upload={upload} />
         </Column>
         <Column fill={isWide} gap={cardGap}>
           <FormField form={form} name="days" as={OpeningHoursCard} />

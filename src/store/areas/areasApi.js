@@ -1,4 +1,5 @@
 import { api, callOperation } from '../api/api';
+import { defineFiguresQuery } from '../metrics/metricsApi';
 
 export const areasApi = api.injectEndpoints({
   endpoints: build => ({
@@ -6,5 +7,22 @@ export const areasApi = api.injectEndpoints({
       query: callOperation('listAreas'),
       providesTags: ['Area'],
     }),
+    getHeatMap: build.query(defineFiguresQuery('getHeatMap')),
+    applyAreaChanges: build.mutation({
+      query: callOperation('applyAreaChanges'),
+      invalidatesTags(_result, error) {
+        if (!error) {
+          return ['Area', 'Figures'];
+        }
+        // The name belongs to an area that another admin saved meanwhile.
+        return error.code === 'areaNameTaken' ? ['Area'] : [];
+      },
+    }),
   }),
 });
+
+export const {
+  useApplyAreaChangesMutation,
+  useGetHeatMapQuery,
+  useListAreasQuery,
+} = areasApi;

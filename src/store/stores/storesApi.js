@@ -7,6 +7,7 @@ export const storesApi = api.injectEndpoints({
       providesTags: ['Store'],
       extraOptions: { isCached: true },
     }),
+    getStore: build.query({ query: callOperation('getStore') }),
     createStore: build.mutation({
       query: callOperation('createStore'),
       invalidatesTags: invalidateOnSuccess('Store', 'Figures'),

@@ -1,0 +1,17 @@
+import { Image as ExpoImage } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+/** Fills its parent with the image at `source` (`{uri, headers}`), which is never written to disk. */
+export default function Image({ source, label, onError }) {
+  return (
+    <ExpoImage
+      accessible
+      accessibilityLabel={label}
+      source={source}
+      cachePolicy="memory"
+      contentFit="contain"
+      style={StyleSheet.absoluteFill}
+      onError={onError}
+    />
+  );
+}
