@@ -2,47 +2,14 @@ package httpapi_test
 
 import (
 	"net/http"
-	"strings"
 	"testing"
-	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/apitest"
 )
-
-type liveMessage struct {
-	Type    string
-	StoreID string
-}
-
-func openSocket(t *testing.T, client apitest.Client) *websocket.Conn {
-	t.Helper()
-	socket, response, err := websocket.DefaultDialer.DialContext(t.Context(), strings.Replace(client.BaseURL, "http", "ws", 1)+"/live",
-		http.Header{"Accept-Encoding": {"gzip"}})
-	require.NoError(t, err)
-	require.NoError(t, response.Body.Close())
-	t.Cleanup(func() { assert.NoError(t, socket.Close()) })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(20*time.Second)))
-	require.NoError(t, socket.WriteJSON(apitest.Object{"type": "authenticate", "token": client.Token}))
-	return socket
-}
-
-func subscribeToChanges(t *testing.T, client apitest.Client) *websocket.Conn {
-	t.Helper()
-	socket := openSocket(t, client)
-	require.Equal(t, "ready", readLiveMessage(t, socket).Type)
-	return socket
-}
-
-func readLiveMessage(t *testing.T, socket *websocket.Conn) (message liveMessage) {
-	t.Helper()
-	require.NoError(t, socket.ReadJSON(&message))
-	return message
-}
 
 func TestLiveUpdates(t *testing.T) {
 	t.Parallel()
@@ -56,30 +23,30 @@ func TestLiveUpdates(t *testing.T) {
 	createManager := func(t *testing.T, storeIDs ...string) apitest.Client {
 		return server.CreateMember(t, admin, apitest.MemberAccess{Role: access.StoreManager, StoreIDs: storeIDs})
 	}
-	storeChanged := liveMessage{Type: "storeChanged", StoreID: storeID}
+	storeChanged := apitest.LiveMessage{Type: "storeChanged", StoreID: storeID}
 
 	t.Run("a push is announced", func(t *testing.T) {
-		socket := subscribeToChanges(t, admin)
+		socket := admin.SubscribeToChanges(t)
 
 		pushRow(t, storeID)
 
-		assert.Equal(t, storeChanged, readLiveMessage(t, socket))
+		assert.Equal(t, storeChanged, socket.ReadLiveMessage(t))
 	})
 
 	t.Run("an import is announced", func(t *testing.T) {
-		socket := subscribeToChanges(t, admin)
+		socket := admin.SubscribeToChanges(t)
 
 		admin.ImportRows(t, storeID, "traffic", generateTrafficRows(1)...)
 
-		assert.Equal(t, storeChanged, readLiveMessage(t, socket))
+		assert.Equal(t, storeChanged, socket.ReadLiveMessage(t))
 	})
 
 	t.Run("a deletion of records is announced", func(t *testing.T) {
-		socket := subscribeToChanges(t, admin)
+		socket := admin.SubscribeToChanges(t)
 
 		admin.Delete(t, "/stores/"+storeID+"/records?kind=traffic&from=2024-04-01&to=2024-04-01").RequireStatus(t, http.StatusNoContent)
 
-		assert.Equal(t, storeChanged, readLiveMessage(t, socket))
+		assert.Equal(t, storeChanged, socket.ReadLiveMessage(t))
 	})
 
 	t.Run("a change reaches a connection of another server", func(t *testing.T) {
@@ -88,27 +55,27 @@ func TestLiveUpdates(t *testing.T) {
 			"REDIS_NAMESPACE": server.Settings.RedisNamespace,
 			"JWT_SECRET":      server.Settings.JWTSecret,
 		})
-		socket := subscribeToChanges(t, apitest.Client{BaseURL: secondServer.URL, Token: admin.Token})
+		socket := apitest.Client{BaseURL: secondServer.URL, Token: admin.Token}.SubscribeToChanges(t)
 
 		pushRow(t, storeID)
 
-		assert.Equal(t, storeChanged, readLiveMessage(t, socket))
+		assert.Equal(t, storeChanged, socket.ReadLiveMessage(t))
 	})
 
 	t.Run("another organisation's change is not announced", func(t *testing.T) {
 		otherAdmin := server.NewClient().CreateOrganisation(t, "other-shop")
 		foreignStoreID := otherAdmin.CreateStore(t, "Canal Street")
-		socket := subscribeToChanges(t, admin)
+		socket := admin.SubscribeToChanges(t)
 
 		otherAdmin.CreateAPIKey(t, foreignStoreID).IngestRows(t, foreignStoreID, "traffic", generateTrafficRows(1)...)
 		pushRow(t, storeID)
 
-		assert.Equal(t, storeChanged, readLiveMessage(t, socket))
+		assert.Equal(t, storeChanged, socket.ReadLiveMessage(t))
 	})
 
 	t.Run("a store that a connected member has lost is not announced", func(t *testing.T) {
 		manager := createManager(t, storeID, otherStoreID)
-		socket := subscribeToChanges(t, manager)
+		socket := manager.SubscribeToChanges(t)
 		member := manager.Get(t, "/me").GetField("member")
 		admin.Put(t, "/members/"+member.Get("id").String(), apitest.Object{
 			"email": member.Get("email").String(), "role": "storeManager", "storeIds": []string{storeID}, "canViewVideo": false,
@@ -117,23 +84,23 @@ func TestLiveUpdates(t *testing.T) {
 		pushRow(t, otherStoreID)
 		pushRow(t, storeID)
 
-		assert.Equal(t, storeChanged, readLiveMessage(t, socket))
+		assert.Equal(t, storeChanged, socket.ReadLiveMessage(t))
 	})
 
 	t.Run("a revoked session gets no further change", func(t *testing.T) {
 		manager := createManager(t, storeID)
-		socket := subscribeToChanges(t, manager)
+		socket := manager.SubscribeToChanges(t)
 		manager.Post(t, "/auth/logout", nil).RequireStatus(t, http.StatusNoContent)
 
 		pushRow(t, storeID)
 
-		assert.Equal(t, &websocket.CloseError{Code: 4401, Text: "sessionRevoked"}, socket.ReadJSON(new(liveMessage)))
+		assert.Equal(t, &websocket.CloseError{Code: 4401, Text: "sessionRevoked"}, socket.ReadCloseError(t))
 	})
 
 	t.Run("an API key cannot subscribe", func(t *testing.T) {
-		socket := openSocket(t, sensor)
+		socket := sensor.OpenSocket(t)
 
-		assert.Equal(t, &websocket.CloseError{Code: 4401, Text: "invalidToken"}, socket.ReadJSON(new(liveMessage)))
+		assert.Equal(t, &websocket.CloseError{Code: 4401, Text: "invalidToken"}, socket.ReadCloseError(t))
 	})
 
 	t.Run("a request without an upgrade is malformed", func(t *testing.T) {

@@ -52,6 +52,7 @@ export default function TransactionsPage({ store, initialFilter }) {
     <Page
       isScrollable={false}
       title={t('transactions.title')}
+      badge={<LiveBadge />}
       subtitle={store.name}
       badge={filter.params.to >= filter.today && <LiveBadge />}
       toolbar={
