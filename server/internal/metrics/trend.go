@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
 
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/calendar"
@@ -61,12 +62,19 @@ func (s *Service) GetTrend(ctx context.Context, scope access.Scope, query TrendQ
 	currency := SelectCurrency(stores, query.Currency)
 	query.Currency = currency.Code
 	periods := newPeriods(query.Dates, query.Comparison, s.Now())
-	storeSums, err := compareStores(ctx, s.DB, stores, periods)
-	if err != nil {
-		return Trend{}, err
-	}
-	points, priorPoints, err := s.readPoints(ctx, stores, query, periods)
-	if err != nil {
+
+	var storeSums []StoreSums
+	var points, priorPoints []TrendPoint
+	reads, readCtx := errgroup.WithContext(ctx)
+	reads.Go(func() (err error) {
+		storeSums, err = compareStores(readCtx, s.DB, stores, periods)
+		return err
+	})
+	reads.Go(func() (err error) {
+		points, priorPoints, err = s.readPoints(readCtx, stores, query, periods)
+		return err
+	})
+	if err := reads.Wait(); err != nil {
 		return Trend{}, err
 	}
 

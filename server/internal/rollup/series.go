@@ -27,7 +27,7 @@ var columnsByMetric = map[figure.Metric][]string{
 }
 
 // SumBuckets returns the sums of all storeIDs together for each of buckets, in the same
-// order. Only the fields that metric's formula reads are set.
+// order. Only the fields that metric's formula reads are set. At least one bucket must have a date.
 func SumBuckets(ctx context.Context, db *gorm.DB, storeIDs []uuid.UUID, buckets []calendar.Range, metric figure.Metric) ([]figure.Sums, error) {
 	spansByBucket := lo.Map(buckets, func(bucket calendar.Range, _ int) []span {
 		return splitIntoSpans(bucket, storedGranularities)
@@ -64,14 +64,20 @@ func mergeSpans(spans []span) []span {
 }
 
 func sumPeriods(ctx context.Context, db *gorm.DB, storeIDs []uuid.UUID, spans []span, columns []string) (map[calendar.Range]figure.Sums, error) {
-	var scans rangeScans
-	for _, storeID := range storeIDs {
-		scans.addSpans(0, storeID, spans)
-	}
 	aggregates := lo.Map(sumColumns, func(column string, _ int) string {
 		return lo.Ternary(slices.Contains(columns, column), "sum("+column+")::bigint", "0")
 	})
-	query := scans.buildQuery(db.WithContext(ctx), storeTable, "granularity, start_date", strings.Join(aggregates, ", "))
+	// Each span is a branch of its own, so that the planner sees its dates and groups by hashing.
+	spanSQL := `
+		SELECT granularity, start_date, ` + strings.Join(aggregates, ", ") + ` FROM selection, LATERAL (
+			SELECT * FROM store_metrics WHERE store_id = id AND granularity = ? AND start_date BETWEEN ? AND ? OFFSET 0
+		) AS periods GROUP BY granularity, start_date`
+	parameters := []any{database.NewArray(storeIDs)}
+	for _, span := range spans {
+		parameters = append(parameters, string(span.granularity), span.dates.From, span.dates.To)
+	}
+	unionSQL := strings.Join(slices.Repeat([]string{spanSQL}, len(spans)), " UNION ALL ")
+	query := db.WithContext(ctx).Raw("WITH selection AS (SELECT unnest(?::uuid[]) AS id)"+unionSQL, parameters...)
 
 	sumsByPeriod := map[calendar.Range]figure.Sums{}
 	var granularity calendar.Granularity

@@ -86,10 +86,36 @@ func scanAreaSums(query *gorm.DB, requestCount int) ([]map[uuid.UUID]figure.Sums
 	return results, nil
 }
 
+// buildSumQuery sums the requests' rows of table by keyColumns, which may name request_index.
 func buildSumQuery(db *gorm.DB, table, keyColumns string, requests []StoreRange) *gorm.DB {
-	var scans rangeScans
+	var indexes []int
+	var storeIDs []uuid.UUID
+	var granularities []string
+	var firstDates, lastDates []calendar.Date
+	spansByDates := map[calendar.Range][]span{}
 	for index, request := range requests {
-		scans.addSpans(index, request.StoreID, splitIntoSpans(request.Dates, storedGranularities))
+		if spansByDates[request.Dates] == nil {
+			spansByDates[request.Dates] = splitIntoSpans(request.Dates, storedGranularities)
+		}
+		for _, span := range spansByDates[request.Dates] {
+			indexes = append(indexes, index)
+			storeIDs = append(storeIDs, request.StoreID)
+			granularities = append(granularities, string(span.granularity))
+			firstDates = append(firstDates, span.dates.From)
+			lastDates = append(lastDates, span.dates.To)
+		}
 	}
-	return scans.buildQuery(db, table, keyColumns, sumAggregatesSQL)
+	// OFFSET 0 keeps one index range scan per span; the planner would otherwise hash the whole table.
+	return db.Raw(`
+		SELECT `+keyColumns+`, `+sumAggregatesSQL+`
+		FROM unnest(?::integer[], ?::uuid[], ?::text[]::granularity[], ?::date[], ?::date[])
+			AS span (request_index, store_id, granularity, first_date, last_date),
+		LATERAL (
+			SELECT * FROM `+table+`
+			WHERE store_id = span.store_id AND granularity = span.granularity AND start_date BETWEEN first_date AND last_date
+			OFFSET 0
+		) AS periods
+		GROUP BY `+keyColumns,
+		database.NewArray(indexes), database.NewArray(storeIDs), database.NewArray(granularities),
+		database.NewArray(firstDates), database.NewArray(lastDates))
 }
