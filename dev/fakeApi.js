@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues';
 import { createResponseError } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import { createAccountOperations } from './fakeOperations/accounts';
+import { createAnalyticsOperations } from './fakeOperations/analytics';
 import { createAreaOperations } from './fakeOperations/areas';
 import { createClipOperations, getSampleFileUrl } from './fakeOperations/clips';
 import { createEventOperations } from './fakeOperations/events';
@@ -23,6 +24,7 @@ export function createFakeApi(state, responses = {}) {
     createApiClient('https://api.test');
   const operations = {
     ...createAccountOperations(state),
+    ...createAnalyticsOperations(state),
     ...createAreaOperations(state),
     ...createClipOperations(state),
     ...createEventOperations(state),

@@ -2181,6 +2181,7 @@ components:
         - storeCount
         - excludedStores
         - points
+        - totalVisitors
         - actuals
         - recentErrorPercent
       properties:
@@ -2195,6 +2196,10 @@ components:
         points:
           type: array
           items: { $ref: '#/components/schemas/ForecastPoint' }
+        totalVisitors:
+          type: integer
+          format: int64
+          description: The sum of the values of `points`.
         actuals:
           type: array
           description: The last 28 days before `from` that have ended in every store.

@@ -11,12 +11,14 @@ const OPTIONS_BY_STYLE = {
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
   year: { year: 'numeric' },
+  day: { day: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   shortMonthYear: { month: 'short', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
+  hour12: { hour: 'numeric' },
   time12: { hour: 'numeric', minute: '2-digit' },
   time24: { hour: '2-digit', minute: '2-digit' },
   seconds12: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
@@ -63,6 +65,13 @@ export function createDateFormats(locale, t) {
       ),
     /** `hour` is an hour of the day; 24 and above wrap. */
     hour: hour => formats.clockTime(`${String(hour % 24).padStart(2, '0')}:00`),
+    /** Like `hour`, but a 12-hour clock leaves out the minutes: "9 AM". */
+    shortHour: hour =>
+      has24HourClock
+        ? formats.hour(hour)
+        : getDateFormat('hour12').format(
+            moment.utc(A_SUNDAY).hour(hour).toDate(),
+          ),
     time: (instant, timeZone) =>
       formats.clockTime(moment.tz(instant, timeZone).format('HH:mm')),
     timeWithSeconds: (instant, timeZone) =>

@@ -5,6 +5,8 @@ package forecast
 import (
 	"math"
 
+	"github.com/samber/lo"
+
 	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/retailstore"
 )
@@ -29,6 +31,11 @@ type Forecast struct {
 	Points             []Point
 	Actuals            []Actual
 	RecentErrorPercent *float64
+}
+
+// SumVisitors returns the predicted visitors of all Points.
+func (f Forecast) SumVisitors() int64 {
+	return lo.SumBy(f.Points, func(point Point) int64 { return point.Value })
 }
 
 // ExcludedStore is a store with fewer than RequiredHistoryDays of history.

@@ -19,6 +19,7 @@ func (h *Handlers) GetForecast(ctx context.Context, request GetForecastRequestOb
 		Status:                  status,
 		RequiredHistoryDayCount: forecast.RequiredHistoryDays,
 		StoreCount:              result.StoreCount,
+		TotalVisitors:           result.SumVisitors(),
 		RecentErrorPercent:      result.RecentErrorPercent,
 		ExcludedStores: convertSlice(result.ExcludedStores, func(excluded forecast.ExcludedStore) ForecastExcludedStore {
 			return ForecastExcludedStore{StoreID: excluded.Store.ID, Name: excluded.Store.Name, HistoryDayCount: excluded.HistoryDayCount}

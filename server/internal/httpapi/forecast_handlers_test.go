@@ -41,6 +41,7 @@ func TestForecast(t *testing.T) {
 		{"starts on the earliest tomorrow across time zones", "", "points.0.date", "2025-03-11"},
 		{"starts on the requested date", "from=2025-01-06", "points.0.date", "2025-01-06"},
 		{"sums the stores with enough history", "", "points.0.value", "200"},
+		{"sums the 14 days", "storeIds=" + tokyoID, "totalVisitors", "1400"},
 		{"reads last year's aligned day", "storeIds=" + newYorkID, "points.13.value", "500"},
 		{"lists a store with too little history", "", "excludedStores.0.storeId", berlinID},
 		{"does not count the unfinished day", "storeIds=" + berlinID, "excludedStores.0.historyDayCount", "27"},

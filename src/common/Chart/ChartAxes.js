@@ -25,6 +25,7 @@ export default function ChartAxes({
 }) {
   const { pointCount, ticks, left, height, getX, getY } = layout;
   const { lineHeight } = typography.caption;
+  const lineCount = getLabel(0).split('\n').length;
   const labelWidth = estimateLabelWidth(
     [0, Math.floor(pointCount / 2), pointCount - 1].map(index =>
       getLabel(index),
@@ -53,7 +54,7 @@ export default function ChartAxes({
             align="center"
             isEmphasized={index === emphasizedIndex}
             style={{
-              top: height - lineHeight,
+              top: height - lineCount * lineHeight,
               left: getX(index) - labelWidth * 0.75,
               width: labelWidth * 1.5,
             }}

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -6,6 +7,7 @@ import { spacing } from '@/theme';
 import styles from './styles';
 
 const DRAG_THRESHOLD = 6;
+const MAX_TOOLTIP_OVERHANG = 68;
 
 /** Holds the touched index itself, so a drag renders only the cursor and the tooltip. */
 export default function ChartCursor({ layout, renderCursor, renderTooltip }) {
@@ -27,9 +29,17 @@ export default function ChartCursor({ layout, renderCursor, renderTooltip }) {
   function getTooltipPosition() {
     const x = layout.getX(index);
     const gap = Math.min(layout.slotWidth / 2, spacing.xxxl) + spacing.sm;
-    const fitsAtRight = x + gap + tooltipSize.width <= layout.width;
+    const { width, height } = tooltipSize;
+    if (x + gap + width <= layout.width) {
+      return { left: x + gap };
+    }
+    if (x - gap - width >= 0) {
+      return { left: x - gap - width };
+    }
+    // Without room at either side, it moves up over the card's header to uncover the point.
     return {
-      left: fitsAtRight ? x + gap : Math.max(0, x - gap - tooltipSize.width),
+      left: clamp(x - width / 2, 0, layout.width - width),
+      top: -Math.min(height, MAX_TOOLTIP_OVERHANG),
     };
   }
 

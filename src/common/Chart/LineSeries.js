@@ -12,6 +12,7 @@ export default function LineSeries({
   getX,
   getY,
   mark = 'line',
+  isFilled = mark === 'line',
   strokeWidth = MARK_STYLES[mark].strokeWidth,
 }) {
   const [gradientId] = useState(() => uniqueId('gradient'));
@@ -29,7 +30,7 @@ export default function LineSeries({
 
   return (
     <>
-      {mark === 'line' && (
+      {isFilled && (
         <>
           <Defs>
             <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>

@@ -21,8 +21,9 @@ function getValueTicks(maxValue) {
 }
 
 export function estimateLabelWidth(labels) {
+  const lines = labels.flatMap(label => label.split('\n'));
   return (
-    Math.max(0, ...labels.map(label => label.length)) * GLYPH_WIDTH + LABEL_GAP
+    Math.max(0, ...lines.map(line => line.length)) * GLYPH_WIDTH + LABEL_GAP
   );
 }
 

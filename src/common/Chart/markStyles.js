@@ -15,7 +15,7 @@ export const MARK_STYLES = {
     strokeDasharray: '5 4',
   },
   ring: { r: 4, fill: colors.surface, stroke: colors.brand, strokeWidth: 2 },
-  band: { fill: colors.brand, fillOpacity: 0.18 },
+  band: { fill: colors.brandPartial, fillOpacity: 0.7 },
   bar: { fill: colors.brand },
   partialBar: { fill: colors.brandPartial, stroke: colors.brand },
   comparisonBar: {

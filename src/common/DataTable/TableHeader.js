@@ -48,6 +48,7 @@ function SortButton({ column, sort, onSort }) {
   );
 }
 
+/** A caller that sorts the rows itself marks its columns `isSortable`. */
 export default function TableHeader({ columns, sort, onSort }) {
   const { cardPadding } = useBreakpoint();
   return (
@@ -57,7 +58,7 @@ export default function TableHeader({ columns, sort, onSort }) {
     >
       {columns.map(column => (
         <View key={column.key} role="columnheader" style={getCellStyle(column)}>
-          {column.getSortValue ? (
+          {column.getSortValue || column.isSortable ? (
             <SortButton column={column} sort={sort} onSort={onSort} />
           ) : (
             <ColumnTitle column={column} />

@@ -1,4 +1,5 @@
 import isNil from 'lodash/isNil';
+import map from 'lodash/map';
 import max from 'lodash/max';
 import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
@@ -43,7 +44,12 @@ export default function TrendChart({
       minLabelSpacing={MIN_LABEL_SPACING}
       {...frameProps}
       pointCount={values.length}
-      maxValue={max([0, ...values, ...comparisonValues])}
+      maxValue={max([
+        0,
+        ...values,
+        ...comparisonValues,
+        ...map(bounds, 'upperBound'),
+      ])}
       renderCursor={renderCursor}
       renderMarks={({ getX, getY }) => (
         <>
@@ -54,7 +60,12 @@ export default function TrendChart({
             getX={getX}
             getY={getY}
           />
-          <LineSeries values={values} getX={getX} getY={getY} />
+          <LineSeries
+            isFilled={!bounds}
+            values={values}
+            getX={getX}
+            getY={getY}
+          />
           {values.map(
             (value, index) =>
               !isNil(value) &&

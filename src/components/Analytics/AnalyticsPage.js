@@ -18,7 +18,12 @@ import { selectionChanged } from '@/store/filters/filtersSlice';
 import styles from './styles';
 import { useAnalyticsFilters } from './useAnalyticsFilters';
 
-const ICONS_BY_SEGMENT = { trend: 'chart-line', year: 'chart-bar' };
+const ICONS_BY_SEGMENT = {
+  trend: 'chart-line',
+  year: 'chart-bar',
+  ranking: 'podium',
+  peakHours: 'clock-outline',
+};
 
 function FilterButton({ children }) {
   const { t } = useTranslation();

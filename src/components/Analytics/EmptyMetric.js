@@ -4,16 +4,16 @@ import { METRIC_ICONS } from '@/utils/metrics';
 import { useAnalyticsFilters } from './useAnalyticsFilters';
 
 /** Replaces a chart whose `metric` has no data, and offers one for which `hasData(metric)` holds. */
-export default function EmptyMetric({ metric, hasData, isBare }) {
+export default function EmptyMetric({ metric, hasData, ...emptyStateProps }) {
   const { t } = useTranslation();
   const { changeFilters } = useAnalyticsFilters();
   const otherMetric = ['traffic', 'sales'].find(hasData);
   return (
     <EmptyState
-      isBare={isBare}
       icon={METRIC_ICONS[metric]}
       title={t('feedback.noData')}
       message={t(`analytics.missingMetric.${metric}`)}
+      {...emptyStateProps}
     >
       {otherMetric && (
         <Button

@@ -14,6 +14,8 @@ export default merge(
   require('./import.json'),
   require('./ingest.json'),
   require('./members.json'),
+  require('./peakHours.json'),
+  require('./ranking.json'),
   require('./signIn.json'),
   require('./storeGroups.json'),
   require('./stores.json'),

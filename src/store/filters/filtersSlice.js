@@ -15,6 +15,9 @@ const initialState = {
   metric: 'traffic',
   granularity: 'day',
   compare: 'previousPeriod',
+  /** Stores are ranked by the metric's `value` or by its `change`. */
+  rankingBasis: 'value',
+  isLikeForLike: false,
 };
 
 /** The filters that persist across the segments and tabs. */
