@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListSkeleton, QueryView } from '@/common';
+import { ListSkeleton, QueryView } from '@/common';
 import { useClockPolling } from '@/hooks/useClockPolling';
-import { ROUTES } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useListDataHealthQuery } from '@/store/dataHealth/dataHealthApi';
 import ManagePage from '../Manage/ManagePage';
+import NoStores from '../StoreList/NoStores';
 import HealthTable from './HealthTable';
 import StoreHealthDialog from './StoreHealthDialog';
 
@@ -21,7 +20,6 @@ function describeStores(stores, t) {
 
 export default function DataHealth() {
   const { t } = useTranslation();
-  const { openStoreScreen } = useAppNavigation();
   const query = useListDataHealthQuery(undefined, useClockPolling());
   const [selectedId, setSelectedId] = useState(null);
   const stores = query.data?.items ?? [];
@@ -42,19 +40,7 @@ export default function DataHealth() {
               onSelect={({ id }) => setSelectedId(id)}
             />
           ) : (
-            <EmptyState
-              icon="pulse"
-              tone="primary"
-              title={t('dataHealth.emptyTitle')}
-              message={t('dataHealth.emptyMessage')}
-            >
-              <Button
-                requiresNetwork
-                icon="plus"
-                label={t('stores.add')}
-                onPress={() => openStoreScreen(ROUTES.storeSetup)}
-              />
-            </EmptyState>
+            <NoStores />
           )
         }
       </QueryView>

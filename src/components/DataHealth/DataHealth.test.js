@@ -112,7 +112,7 @@ test('the search keeps only matching stores', async () => {
 test('an organisation without stores is told to add one', async () => {
   await openDataHealth(undefined, { stores: [] });
 
-  expect(screen.getByText('No stores to check yet')).toBeOnTheScreen();
+  expect(screen.getByText('Add your first store')).toBeOnTheScreen();
 });
 
 describe('deleting data', () => {
