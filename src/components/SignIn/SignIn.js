@@ -91,7 +91,7 @@ export default function SignIn({ navigation }) {
           <Divider />
         </Column>
       </Row>
-      <Row wrap gap="xl" justify="center" style={styles.links}>
+      <Row wrap gap={null} justify="center" style={styles.links}>
         <TextLink
           icon="domain-plus"
           label={t('createOrganisation.title')}

@@ -14,7 +14,7 @@ export default StyleSheet.create({
   form: { width: '100%', maxWidth: 400 },
   formHeader: { marginBottom: spacing.sm },
   forgotPasswordLink: { alignSelf: 'flex-end', marginVertical: -spacing.md },
-  links: { rowGap: 0 },
+  links: { columnGap: spacing.xl },
   organisationBadge: { maxWidth: '45%' },
   brandPanel: {
     justifyContent: 'space-between',
