@@ -32,16 +32,29 @@ func newImportInput(storeID, kind string, dayOffset int) apitest.Object {
 	return apitest.NewImportInput(storeID, kind, rows...)
 }
 
-// startImport submits a traffic import and returns its job's id without waiting for the response.
-func startImport(t *testing.T, admin apitest.Client, storeID string) string {
+// submitImport posts input without waiting for the response, which the fault under test may abort.
+func submitImport(t *testing.T, admin apitest.Client, input apitest.Object) {
 	t.Helper()
-	request := admin.NewRequest(t, http.MethodPost, "/imports", newImportInput(storeID, "traffic", 0))
+	request := admin.NewRequest(t, http.MethodPost, "/imports", input)
 	go func() {
-		// The fault under test may abort this request.
 		if response, err := http.DefaultClient.Do(request); err == nil {
 			_ = response.Body.Close()
 		}
 	}()
+}
+
+// blockRollups makes every import wait before it writes rollups, until the returned transaction ends.
+func blockRollups(t *testing.T, db *gorm.DB) *gorm.DB {
+	t.Helper()
+	lockHolder := db.WithContext(t.Context()).Begin()
+	require.NoError(t, lockHolder.Exec("LOCK TABLE store_metrics IN EXCLUSIVE MODE").Error)
+	return lockHolder
+}
+
+// startImport submits a traffic import and returns its job's id.
+func startImport(t *testing.T, admin apitest.Client, storeID string) string {
+	t.Helper()
+	submitImport(t, admin, newImportInput(storeID, "traffic", 0))
 	var jobID string
 	apitest.WaitUntil(t, "the import job exists", func() bool {
 		jobID = admin.Get(t, "/imports").GetField("items.0.id").String()
@@ -54,9 +67,8 @@ func startImport(t *testing.T, admin apitest.Client, storeID string) string {
 // not its rollups, and returns the job's id.
 func interruptImport(t *testing.T, db *gorm.DB, admin apitest.Client, storeID string, injectFault func()) string {
 	t.Helper()
-	lockHolder := db.Begin()
+	lockHolder := blockRollups(t, db)
 	defer lockHolder.Rollback()
-	require.NoError(t, lockHolder.Exec("LOCK TABLE store_metrics IN EXCLUSIVE MODE").Error)
 
 	jobID := startImport(t, admin, storeID)
 	apitest.WaitUntil(t, "the import waits for table store_metrics", func() bool {

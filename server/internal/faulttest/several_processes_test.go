@@ -41,17 +41,23 @@ func TestSeveralProcesses(t *testing.T) {
 	})
 
 	t.Run("four overlapping imports into one store leave rollups equal to raw sums", func(t *testing.T) {
-		requests := lo.Map([]string{"traffic", "pos", "traffic", "pos"}, func(kind string, index int) *http.Request {
-			return clients[index].NewRequest(t, http.MethodPost, "/imports", newImportInput(storeID, kind, index))
+		db, kinds := openDatabase(t, environment), []string{"traffic", "pos", "traffic", "pos"}
+		lockHolder := blockRollups(t, db)
+		for index, kind := range kinds {
+			submitImport(t, clients[index], newImportInput(storeID, kind, index))
+		}
+		apitest.WaitUntil(t, "every import has an open transaction", func() bool {
+			blockedCount := queryInteger(t, db, "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
+			return blockedCount >= len(kinds) && queryInteger(t, db, "SELECT count(*) FROM import_jobs") == len(kinds)
 		})
 
-		apitest.SendConcurrently(t, requests...)
+		lockHolder.Rollback()
 		for _, jobID := range admin.Get(t, "/imports").GetField("items.#.id").Array() {
 			admin.WaitForImport(t, jobID.String())
 		}
 
-		db := openDatabase(t, environment)
-		assert.Equal(t, len(requests)*importRowCount, queryInteger(t, db, "SELECT count(*) FROM metric_records"))
+		assert.Equal(t, len(kinds)*importRowCount, queryInteger(t, db, "SELECT count(*) FROM metric_records"))
+		assert.Zero(t, queryInteger(t, db, "SELECT sum(failed_attempt_count) FROM import_jobs"))
 		assertRollupsEqualRawSums(t, db)
 	})
 }

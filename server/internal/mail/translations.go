@@ -72,13 +72,13 @@ var translations = map[string]translation{
 		Contents: map[Purpose]purposeContent{
 			Invitation: {
 				Subject:     "Invitation à rejoindre %s sur Floorsight",
-				Instruction: "Ouvrez l’application Floorsight, choisissez « Utiliser une invitation » et saisissez ces informations.",
+				Instruction: "Ouvrez l’application Floorsight, choisissez «\u00a0Utiliser une invitation\u00a0» et saisissez ces informations.",
 				Validity:    "Le code est à usage unique et valable 7 jours. Si vous n’attendiez pas cette invitation, vous pouvez l’ignorer.",
 			},
 			PasswordReset: {
 				Subject:     "Réinitialisez votre mot de passe Floorsight pour %s",
-				Instruction: "Saisissez ce code sous « Mot de passe oublié » dans l’application Floorsight et choisissez un nouveau mot de passe.",
-				Validity:    "Le code est à usage unique et valable une heure. Si vous ne l’avez pas demandé, ignorez ce message : votre mot de passe reste inchangé.",
+				Instruction: "Saisissez ce code sous «\u00a0Mot de passe oublié\u00a0» dans l’application Floorsight et choisissez un nouveau mot de passe.",
+				Validity:    "Le code est à usage unique et valable une heure. Si vous ne l’avez pas demandé, ignorez ce message\u00a0: votre mot de passe reste inchangé.",
 			},
 		},
 	},
