@@ -118,3 +118,38 @@ test('a tip disappears when its threshold is raised to its lift', async ({
 
   await expect(page.getByText('Nothing to report')).toBeVisible();
 });
+
+test('a marker on the trend chart opens the effect card', async ({
+  page,
+  organisation,
+  openApp,
+}) => {
+  await createEvent(organisation, 'Spring Sale', [
+    await createStoreWithHistory(organisation),
+  ]);
+  await openApp();
+
+  await page.getByRole('tab', { name: 'Analytics' }).click();
+  await page.getByRole('button', { name: 'Spring Sale' }).click();
+
+  await expect(page.getByTestId('traffic-lift')).toContainText('+25.0%');
+});
+
+test('a merged marker lists its events', async ({
+  page,
+  organisation,
+  openApp,
+}) => {
+  const store = await createStoreWithHistory(organisation);
+  await createEvent(organisation, 'Spring Sale', [store]);
+  await createEvent(organisation, 'Street fair', [store]);
+  await openApp();
+
+  await page.getByRole('tab', { name: 'Analytics' }).click();
+  await page.getByRole('button', { name: '2 events' }).click();
+  await page.getByRole('radio', { name: 'Street fair' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Street fair' }),
+  ).toBeVisible();
+});

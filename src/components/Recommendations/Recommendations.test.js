@@ -144,6 +144,29 @@ test('a chip keeps the tips of one kind', async () => {
   expect(screen.queryByText('Aisle 4')).toBeNull();
 });
 
+test('an area tip opens the heat map of its store and range', async () => {
+  const { api } = await openTips({ items: [conversionTip] });
+
+  await pressControl('Heat map');
+
+  expect(api.getHeatMap).toHaveBeenCalledWith({
+    id: 'store-1',
+    from: '2026-12-12',
+    to: '2027-01-08',
+  });
+});
+
+test('a store tip opens the dwell trend of its store', async () => {
+  const getMetrics = jest.fn(() => new Promise(() => {}));
+  await openTips({ items: [dwellTip] }, { responses: { getMetrics } });
+
+  await pressControl('Trend');
+
+  expect(getMetrics).toHaveBeenCalledWith(
+    expect.objectContaining({ storeIds: ['store-1'], metric: 'avgDwellSec' }),
+  );
+});
+
 test('an event tip opens the effect card', async () => {
   await openTips({ items: [eventTip] }, { events: [buildEvent()] });
 
