@@ -100,6 +100,8 @@ func (s *Service) DeleteStore(ctx context.Context, scope access.Scope, storeID u
 	if err := scope.RequireAdmin(); err != nil {
 		return err
 	}
+	// Deleting years of records can outlast the client's timeout, which must not roll it back.
+	ctx = context.WithoutCancel(ctx)
 	return database.DeleteRow[Store](s.DB.WithContext(ctx).Scopes(scope.FilterStores).Where("id = ?", storeID), "store")
 }
 

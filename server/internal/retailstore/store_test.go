@@ -1,6 +1,7 @@
 package retailstore_test
 
 import (
+	"context"
 	"testing"
 
 	"github.com/google/uuid"
@@ -46,5 +47,18 @@ func TestStoreScope(t *testing.T) {
 		_, err := retailstore.LockStore(t.Context(), db, fixture.CreateOrganisation(t, db), assignedStore.ID)
 
 		assert.Equal(t, "notFound", apperror.GetCode(err))
+	})
+}
+
+func TestDeletionOutlastsItsRequest(t *testing.T) {
+	service := retailstore.Service{DB: testenv.NewDatabase(t)}
+	admin := fixture.CreateOrganisation(t, service.DB)
+	cancelledContext, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	t.Run("a store", func(t *testing.T) {
+		store := fixture.CreateStore(t, service.DB, admin, "Europe/Berlin", "EUR")
+
+		assert.NoError(t, service.DeleteStore(cancelledContext, admin, store.ID))
 	})
 }
