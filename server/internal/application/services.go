@@ -3,6 +3,7 @@ package application
 import (
 	"context"
 	"errors"
+	"time"
 
 	"floorsight/server/internal/account"
 	"floorsight/server/internal/apikey"
@@ -25,6 +26,10 @@ type backgroundLoop func(context.Context) error
 
 // createServices builds the domain services and registers their task handlers.
 func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []backgroundLoop) {
+	// PostgreSQL stores microseconds, and a create must answer with the time that a later read gives.
+	getExactTime := deps.Now
+	deps.Now = func() time.Time { return getExactTime().Truncate(time.Microsecond) }
+
 	handlers = &httpapi.Handlers{
 		CheckReadiness: func(ctx context.Context) error {
 			return errors.Join(deps.db.WithContext(ctx).Exec("SELECT 1").Error, deps.redis.Ping(ctx).Err())

@@ -19,6 +19,12 @@ func TestStores(t *testing.T) {
 		assert.Contains(t, admin.Get(t, "/store-directory").GetField("items.#.name").Value(), "Harbor Mall")
 	})
 
+	t.Run("a create answers with the store as it is read later", func(t *testing.T) {
+		created := admin.Post(t, "/stores", apitest.NewStoreInput("Airport Plaza"))
+
+		assert.JSONEq(t, string(created.Body), string(admin.Get(t, "/stores/"+created.GetField("id").String()).Body))
+	})
+
 	t.Run("an update can close every weekday", func(t *testing.T) {
 		storeID := admin.CreateStore(t, "Altstadt")
 		input := apitest.NewStoreInput("Altstadt")
