@@ -4,6 +4,7 @@ package testenv
 import (
 	"cmp"
 	"crypto/rand"
+	"errors"
 	"net/url"
 	"os"
 	"strings"
@@ -23,13 +24,11 @@ func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultDatabaseURL))
 	require.NoError(t, err)
-	adminDB := openDatabase(t, databaseURL.String())
+	adminURL := databaseURL.String()
 
 	name := "floorsight_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, adminDB.Exec("CREATE DATABASE "+name).Error)
-	t.Cleanup(func() {
-		require.NoError(t, adminDB.Exec("DROP DATABASE "+name+" WITH (FORCE)").Error)
-	})
+	execAdminStatement(t, adminURL, "CREATE DATABASE "+name)
+	t.Cleanup(func() { execAdminStatement(t, adminURL, "DROP DATABASE "+name+" WITH (FORCE)") })
 	databaseURL.Path = "/" + name
 	return databaseURL.String()
 }
@@ -37,15 +36,24 @@ func CreateDatabase(t testing.TB) string {
 // NewDatabase returns a connection to a migrated database that only this test uses.
 func NewDatabase(t testing.TB) *gorm.DB {
 	t.Helper()
-	db := openDatabase(t, CreateDatabase(t))
+	db := OpenDatabase(t, CreateDatabase(t))
 	require.NoError(t, database.Migrate(t.Context(), db))
 	return db
 }
 
-func openDatabase(t testing.TB, databaseURL string) *gorm.DB {
+// OpenDatabase returns a connection that is closed when the test ends.
+func OpenDatabase(t testing.TB, databaseURL string) *gorm.DB {
 	t.Helper()
 	db, err := database.Open(databaseURL)
-	require.NoError(t, err, "start PostgreSQL or set TEST_DATABASE_URL")
+	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
 	return db
+}
+
+// execAdminStatement keeps no connection open, because parallel tests share max_connections.
+func execAdminStatement(t testing.TB, adminURL, statement string) {
+	t.Helper()
+	db, err := database.Open(adminURL)
+	require.NoError(t, err, "start PostgreSQL or set TEST_DATABASE_URL")
+	require.NoError(t, errors.Join(db.Exec(statement).Error, database.Close(db)))
 }
