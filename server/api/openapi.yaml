@@ -1419,7 +1419,7 @@ components:
     Name:
       type: string
       maxLength: 100
-      pattern: '\S'
+      pattern: '[^\p{Z}\p{Cc}]'
     Error:
       type: object
       required: [code, message]

@@ -16,9 +16,6 @@ import (
 	"floorsight/server/internal/fixture"
 )
 
-// ClipDuration is the duration of the clips that CreateClip creates.
-const ClipDuration = time.Minute
-
 // NewUploadRequest returns a multipart request that streams content to POST /files.
 func (c Client) NewUploadRequest(t testing.TB, storeID, kind string, content io.Reader) *http.Request {
 	t.Helper()
@@ -42,16 +39,17 @@ func (c Client) UploadFile(t testing.TB, storeID, kind string, content []byte) s
 	return c.Send(t, request).RequireStatus(t, http.StatusCreated).GetField("fileId").String()
 }
 
-// CreateClip uploads a video and creates its clip.
+// CreateClip uploads a one-minute video and creates its clip.
 func (c Client) CreateClip(t testing.TB, storeID, camera, recordedAt string) (clipID, fileID string) {
 	t.Helper()
-	fileID = c.UploadFile(t, storeID, "clip", fixture.NewVideo(t, ClipDuration))
+	fileID = c.UploadFile(t, storeID, "clip", fixture.NewVideo(t, time.Minute))
 	input := Object{"camera": camera, "recordedAt": recordedAt, "fileId": fileID}
 	return c.CreateEntity(t, "/stores/"+storeID+"/clips", input), fileID
 }
 
 // ListStoredFiles returns the names in the media directory, which are file ids.
-func (s *Server) ListStoredFiles(t require.TestingT) []string {
+func (s *Server) ListStoredFiles(t testing.TB) []string {
+	t.Helper()
 	entries, err := os.ReadDir(s.Settings.MediaDirectory)
 	require.NoError(t, err)
 	return lo.Map(entries, func(entry os.DirEntry, _ int) string { return entry.Name() })

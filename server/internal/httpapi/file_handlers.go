@@ -13,11 +13,7 @@ import (
 	"floorsight/server/internal/media"
 )
 
-const (
-	// uploadStallTimeout ends an upload whose client sends nothing, and so releases its file.
-	uploadStallTimeout = time.Minute
-	maxFormFieldBytes  = 100
-)
+const maxFormFieldBytes = 100
 
 // registerFileRoutes registers the file operations, which the strict server cannot express.
 func (h *Handlers) registerFileRoutes(router *echo.Echo) {
@@ -28,17 +24,13 @@ func (h *Handlers) registerFileRoutes(router *echo.Echo) {
 
 func (h *Handlers) uploadFile(c echo.Context) error {
 	request := c.Request()
-	request.Body = stallTimeoutReader{ReadCloser: request.Body, controller: http.NewResponseController(c.Response())}
 	upload, err := decodeUpload(request)
 	if err != nil {
 		return err
 	}
-	if upload.storeID == "" {
-		return apperror.NewForField(apperror.Invalid, "storeId", "invalidValue", "storeId is required and must precede file")
-	}
-	storeID, err := uuid.Parse(upload.storeID)
+	storeID, err := parseStoreID(upload.storeID)
 	if err != nil {
-		return apperror.NewNotFound("store")
+		return err
 	}
 	ctx := request.Context()
 	fileID, err := h.Media.UploadFile(ctx, getScope(ctx), storeID, media.Kind(upload.kind), clientErrorReader{upload.content})
@@ -51,7 +43,7 @@ func (h *Handlers) uploadFile(c echo.Context) error {
 func (h *Handlers) getFile(c echo.Context) error {
 	fileID, err := uuid.Parse(c.Param("id"))
 	if err != nil {
-		return apperror.NewNotFound("file")
+		return errMalformedID
 	}
 	ctx := c.Request().Context()
 	file, content, err := h.Media.OpenFile(ctx, getScope(ctx), fileID)
@@ -113,11 +105,11 @@ func decodeUpload(request *http.Request) (uploadRequest, error) {
 
 // convertBodyError attributes a failed read of the request body to the client.
 func convertBodyError(err error) error {
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
+	if _, ok := errors.AsType[*http.MaxBytesError](err); ok || errors.Is(err, errBodyTimeout) {
 		return err
 	}
 	// A network error's text holds the client's address, so it is dropped.
-	return apperror.New(apperror.Malformed, "malformedRequest", "request body is malformed, incomplete or stalled")
+	return apperror.New(apperror.Malformed, "malformedRequest", "request body is malformed or incomplete")
 }
 
 // clientErrorReader applies convertBodyError to the errors of its Reader.
@@ -131,17 +123,4 @@ func (r clientErrorReader) Read(buffer []byte) (int, error) {
 		return byteCount, convertBodyError(err)
 	}
 	return byteCount, err
-}
-
-// stallTimeoutReader fails a read of a request body that blocks for uploadStallTimeout.
-type stallTimeoutReader struct {
-	io.ReadCloser
-	controller *http.ResponseController
-}
-
-func (r stallTimeoutReader) Read(buffer []byte) (int, error) {
-	if err := r.controller.SetReadDeadline(time.Now().Add(uploadStallTimeout)); err != nil {
-		return 0, err
-	}
-	return r.ReadCloser.Read(buffer)
 }

@@ -12,7 +12,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/apitest"
@@ -32,9 +31,9 @@ func padContent(content []byte, sizeBytes int64) io.Reader {
 
 func waitForStoredFileCount(t *testing.T, server *apitest.Server, expectedCount int) {
 	t.Helper()
-	require.EventuallyWithT(t, func(collector *assert.CollectT) {
-		assert.Len(collector, server.ListStoredFiles(collector), expectedCount)
-	}, 30*time.Second, 10*time.Millisecond)
+	apitest.WaitUntil(t, "the media directory has the expected file count", func() bool {
+		return len(server.ListStoredFiles(t)) == expectedCount
+	})
 }
 
 func TestGetFile(t *testing.T) {
@@ -129,7 +128,7 @@ func TestFailedUploadLeavesNoFile(t *testing.T) {
 		t.Run(testCase.name, func(t *testing.T) {
 			response := admin.Send(t, admin.NewUploadRequest(t, testCase.storeID, testCase.kind, testCase.content))
 
-			assert.Equal(t, testCase.expectedCode, response.RequireStatus(t, testCase.expectedStatus).GetField("code").String())
+			response.RequireError(t, testCase.expectedStatus, testCase.expectedCode)
 			assert.Empty(t, server.ListStoredFiles(t))
 		})
 	}
@@ -179,4 +178,16 @@ func TestLargestClipIsStreamed(t *testing.T) {
 	runtime.ReadMemStats(&after)
 
 	assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(50_000_000))
+}
+
+func TestStalledUploadTimesOut(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServerWithSettings(t, map[string]string{"BODY_READ_TIMEOUT": "2s"})
+	admin := server.NewClient().CreateOrganisation(t, "test-shop")
+	stalledContent, contentWriter := io.Pipe()
+	defer contentWriter.Close()
+
+	response := admin.Send(t, admin.NewUploadRequest(t, admin.CreateStore(t, "Harbor Mall"), "clip", stalledContent))
+
+	response.RequireError(t, http.StatusRequestTimeout, "timeout")
 }

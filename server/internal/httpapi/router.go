@@ -66,7 +66,7 @@ func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) 
 		router.Use(middleware.CORSWithConfig(middleware.CORSConfig{AllowOrigins: settings.CORSOrigins, MaxAge: corsMaxAgeSec}))
 	}
 	// The validator buffers the body, so authentication and the size limit come first.
-	router.Use(handlers.authenticate(policies), limitBody(policies), validatePathID, validateRequest(document, policies))
+	router.Use(handlers.authenticate(policies), limitBody(policies), validateRequest(document, policies))
 
 	RegisterHandlers(router, NewStrictHandler(handlers, nil))
 	handlers.registerFileRoutes(router)

@@ -20,8 +20,22 @@ func TestRequestValidation(t *testing.T) {
 		assert.Equal(t, http.StatusBadRequest, admin.Post(t, "/stores", strings.NewReader("{")).Status)
 	})
 
-	t.Run("a malformed id is 404", func(t *testing.T) {
-		assert.Equal(t, http.StatusNotFound, admin.Get(t, "/stores/unknown").Status)
+	for _, path := range []string{"/stores/unknown", "/files/unknown", "/forecast?storeIds=unknown", "/transactions?storeId=unknown"} {
+		t.Run("the malformed id in "+path+" is 404", func(t *testing.T) {
+			admin.Get(t, path).RequireError(t, http.StatusNotFound, "notFound")
+		})
+	}
+
+	t.Run("a malformed id in a body is 404", func(t *testing.T) {
+		response := admin.Post(t, "/store-groups", apitest.Object{"name": "North", "storeIds": []string{"unknown"}})
+
+		response.RequireError(t, http.StatusNotFound, "notFound")
+	})
+
+	t.Run("a name of only Unicode spaces is 422", func(t *testing.T) {
+		response := admin.Post(t, "/stores", apitest.NewStoreInput(" \t\u00a0\u3000"))
+
+		response.RequireError(t, http.StatusUnprocessableEntity, "invalidValue")
 	})
 
 	t.Run("an oversized body is 413", func(t *testing.T) {
