@@ -8,6 +8,7 @@ import (
 
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
+	"github.com/klauspost/compress/gzhttp"
 )
 
 // minCompressedBytes is about one TCP segment; compressing less saves no packet.
@@ -57,10 +58,19 @@ func setResponseHeaders(next echo.HandlerFunc) echo.HandlerFunc {
 }
 
 // compressResponses skips streaming operations, since gzip breaks Range requests and WebSockets.
-func compressResponses(policies routePolicies) echo.MiddlewareFunc {
-	return middleware.GzipWithConfig(middleware.GzipConfig{
-		Level:     gzip.BestSpeed,
-		MinLength: minCompressedBytes,
-		Skipper:   func(c echo.Context) bool { return policies[getRouteKey(c)].isStreaming },
-	})
+// Echo's own middleware would hold a compressor of over 1 MB for the whole of each request.
+func compressResponses(policies routePolicies) (echo.MiddlewareFunc, error) {
+	wrapHandler, err := gzhttp.NewWrapper(gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("create gzip middleware: %w", err)
+	}
+	compress := echo.WrapMiddleware(func(next http.Handler) http.Handler { return wrapHandler(next) })
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c echo.Context) error {
+			if policies[getRouteKey(c)].isStreaming {
+				return next(c)
+			}
+			return compress(next)(c)
+		}
+	}, nil
 }

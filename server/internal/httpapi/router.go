@@ -56,12 +56,17 @@ func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) 
 		return nil, err
 	}
 	policies := readRoutePolicies(document)
+	compress, err := compressResponses(policies)
+	if err != nil {
+		return nil, err
+	}
 
 	router := echo.New()
 	router.HTTPErrorHandler = writeError
 	router.IPExtractor = newIPExtractor(settings.TrustedProxies)
-	router.Use(logRequests(logger), recoverPanics(), setResponseHeaders)
-	router.Use(limitBodyReadTime(settings.BodyReadTimeout), compressResponses(policies), attachCaller)
+	// logRequests writes the error responses, so compression encloses it.
+	router.Use(compress, logRequests(logger), recoverPanics(), setResponseHeaders)
+	router.Use(limitBodyReadTime(settings.BodyReadTimeout), attachCaller)
 	if len(settings.CORSOrigins) > 0 {
 		router.Use(middleware.CORSWithConfig(middleware.CORSConfig{AllowOrigins: settings.CORSOrigins, MaxAge: corsMaxAgeSec}))
 	}
