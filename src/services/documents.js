@@ -6,8 +6,8 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { Buffer } from 'buffer';
 import { Platform } from 'react-native';
+import { decodeBase64 } from './decodeBase64';
 
 function getPickerTypes(kind) {
   // Android's document providers label CSV files inconsistently.
@@ -63,7 +63,7 @@ export async function readDocument({ uri, name }) {
   }
   const path = getFilePath(copy.localUri);
   try {
-    return Buffer.from(await readFile(path, 'base64'), 'base64');
+    return await decodeBase64(await readFile(path, 'base64'));
   } finally {
     await unlink(path);
   }

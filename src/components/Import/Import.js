@@ -5,6 +5,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGetStoreDirectoryQuery } from '@/store/stores/storesApi';
 import ManagePage from '../Manage/ManagePage';
 import ImportWizard from './ImportWizard';
+import WizardViewport from './StepCard/WizardViewport';
 
 /** `params.storeId` preselects the store. */
 export default function Import({ route: { params } }) {
@@ -30,7 +31,9 @@ export default function Import({ route: { params } }) {
               />
             </EmptyState>
           ) : (
-            <ImportWizard stores={stores} routeParams={params} />
+            <WizardViewport>
+              <ImportWizard stores={stores} routeParams={params} />
+            </WizardViewport>
           )
         }
       </QueryView>

@@ -63,6 +63,7 @@ export default function FileStep({
       footer={isPhone && chooseButton}
     >
       <ScrollView
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.growing}
       >

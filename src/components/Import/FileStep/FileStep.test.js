@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildStore } from '../../../../dev/fakeOperations/stores';
 import { openImport } from '../../../../dev/testing/importScreen';
-import { pressControl, setOffline } from '../../../../dev/testing/renderApp';
+import {
+  pressControl,
+  renderApp,
+  setOffline,
+} from '../../../../dev/testing/renderApp';
 
 const stores = [
   buildStore(),
@@ -20,6 +24,15 @@ test('a chain must choose the store before the file', async () => {
   await pressControl('Choose CSV file');
 
   expect(screen.getByText('Choose a store first')).toBeOnTheScreen();
+});
+
+test('the link on a dashboard selects its store', async () => {
+  await renderApp({ stores });
+  await pressControl(/Canal Street/);
+
+  await pressControl('Import data');
+
+  expect(screen.getByLabelText('Store: Canal Street')).toBeOnTheScreen();
 });
 
 test('no file can be chosen offline', async () => {

@@ -12,7 +12,7 @@ export default function HistoryLayout({ children, ...historyProps }) {
       {children}
       {isWide && (
         <Card isFlush style={styles.panel}>
-          <ScrollView>
+          <ScrollView nestedScrollEnabled>
             <ImportHistory {...historyProps} />
           </ScrollView>
         </Card>

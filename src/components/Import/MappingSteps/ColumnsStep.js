@@ -1,6 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import omit from 'lodash/omit';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { CardHeader, CardSection } from '@/common';
 import { assignField } from '@/csv/fields';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -11,6 +11,8 @@ import MappingNotes from './MappingNotes';
 import PreviewTable from './PreviewTable';
 
 const PREVIEW_ROW_COUNT = 10;
+// Otherwise a question that appears above the list would start out of view.
+const NO_POSITION_KEEPING = { disabled: true };
 
 export default function ColumnsStep({
   file,
@@ -84,11 +86,13 @@ export default function ColumnsStep({
       ]}
       footer={footer}
     >
-      <FlatList
-        data={isWide ? [] : fields}
+      <FlashList
+        nestedScrollEnabled
+        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+        data={isWide ? [] : fields.map(field => ({ field }))}
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
-          <ColumnRow {...previewProps} columnIndex={index} field={item} />
+          <ColumnRow {...previewProps} columnIndex={index} field={item.field} />
         )}
         ListHeaderComponent={
           <MappingNotes

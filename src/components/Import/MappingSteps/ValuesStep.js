@@ -139,6 +139,7 @@ export default function ValuesStep({
       footer={footer}
     >
       <FlashList
+        nestedScrollEnabled
         data={assignments}
         renderItem={renderAssignment}
         keyboardShouldPersistTaps="handled"

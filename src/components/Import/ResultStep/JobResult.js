@@ -64,6 +64,7 @@ export default function JobResult({ job, source, omittedRowCount }) {
 
   return (
     <FlashList
+      nestedScrollEnabled
       data={job.errors}
       renderItem={({ item }) => (
         <TableRow columns={columns} row={describeRowError(item, context)} />

@@ -14,6 +14,7 @@ export default function StoreResults({ jobs, omittedRowCount, onSelect }) {
 
   return (
     <FlashList
+      nestedScrollEnabled
       data={jobs}
       renderItem={({ item, index }) => (
         <HistoryRow job={item} onPress={() => onSelect(index)} />

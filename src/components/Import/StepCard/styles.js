@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/theme';
 
 export default StyleSheet.create({
+  viewportContent: { flex: 1 },
   marker: {
     alignItems: 'center',
     justifyContent: 'center',
