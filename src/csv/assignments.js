@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import { findColumns } from './fields';
-import { createWordMatcher } from './headerNames';
-import { toKeyword, toNameKey } from './text';
+import { isExcludedStatus } from './statuses';
+import { toNameKey } from './text';
 import { forEachInSlices, mapInSlices } from './timeSlicing';
 
 /** The target of an area value whose rows are imported without an area. */
@@ -18,25 +18,6 @@ export const NO_AREA = '';
  *   the rows are imported.
  * @property {boolean} needsReview Whether the user should see the proposed target.
  */
-
-const hasExcludedWord =
-  createWordMatcher(`void voided cancelled canceled failed declined expired
-  parked saved storno storniert abgebrochen fehlgeschlagen abgelehnt annule annulee echec echoue
-  echouee refuse refusee anulado anulada cancelado cancelada fallido fallida rechazado rechazada`);
-const EXIT_KEYWORDS = ['out', 'exit', 'aus', 'ausgang', 'sortie', 'salida'];
-const TRUE_KEYWORDS = [
-  'true',
-  'yes',
-  'y',
-  'x',
-  '1',
-  'wahr',
-  'ja',
-  'vrai',
-  'oui',
-  'verdadero',
-  'si',
-];
 
 /** Lists the columns whose values are assigned, each with a getter for a converted row. */
 export function listAssignedColumns(fields) {
@@ -92,16 +73,12 @@ function createAreaProposer({ areaNames }) {
 }
 
 function createFilterProposer({ header, values }) {
-  const isExclusionFlag = hasExcludedWord(header);
   // Lightspeed repeats each sale's lines as a "Sale" row and as "Payment" rows.
   const hasSaleLines = values.includes('Sale Line');
   return value => {
-    const keyword = toKeyword(value);
     const isExcluded =
-      hasExcludedWord(value) ||
-      EXIT_KEYWORDS.includes(keyword) ||
-      (isExclusionFlag && TRUE_KEYWORDS.includes(keyword)) ||
-      (hasSaleLines && keyword !== 'saleline');
+      isExcludedStatus(header, value) ||
+      (hasSaleLines && value !== 'Sale Line');
     return {
       target: !isExcluded,
       needsReview: isExcluded || values.length > 1,

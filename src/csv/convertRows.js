@@ -12,6 +12,7 @@ import {
 import { MAX_ROW_COUNT } from './limits';
 import { multiplyDecimals, parseNumber } from './numbers';
 import { hasExtraCells } from './readTable';
+import { isRefundType } from './statuses';
 import { isMissingValue, normalizeText } from './text';
 import { forEachInSlices } from './timeSlicing';
 
@@ -62,6 +63,13 @@ function createCellParser(field, format, header) {
   };
 }
 
+function getUniqueHeader({ headers }, index) {
+  const header = headers[index];
+  return header && headers.indexOf(header) === index
+    ? header
+    : `${header} ${index + 1}`.trim();
+}
+
 /** Describes each mapped column apart from the date, time and filters, in a fixed order. */
 function listValueColumns(table, { fields, formats }) {
   return Object.keys(FIELDS)
@@ -73,6 +81,7 @@ function listValueColumns(table, { fields, formats }) {
       findColumns(fields, field).map(index => ({
         index,
         apiField: API_FIELD_BY_FIELD[field] ?? field,
+        name: getUniqueHeader(table, index),
         headerField: HEADER_FIELD_BY_COUNT_FIELD[field],
         parseCell: createCellParser(
           field,
@@ -153,6 +162,9 @@ function createRecordConverter(table, mapping) {
         normalizeText(cells[index] ?? ''),
       );
     }
+    if (kind === 'pos' && row.filterValues?.some(isRefundType)) {
+      row.parseError ??= 'refund';
+    }
     if (!hasColumnPerCount) {
       return [row];
     }
@@ -162,8 +174,7 @@ function createRecordConverter(table, mapping) {
         const countRow = { ...row, countColumnIndex: column.index };
         readCell(countRow, cells, column);
         if (column.headerField) {
-          countRow[column.headerField] =
-            table.headers[column.index] || String(column.index + 1);
+          countRow[column.headerField] = column.name;
         }
         return countRow;
       });

@@ -82,7 +82,11 @@ export function isRequiredField(kind, field) {
 
 /** @param {(string | null)[]} fields The field of each column. */
 export function findMissingField(kind, fields) {
-  return REQUIRED_FIELD_GROUPS[kind].find(
+  const groups = [
+    ...REQUIRED_FIELD_GROUPS[kind],
+    ...(fields.includes('unitPrice') ? [['qty']] : []),
+  ];
+  return groups.find(
     group => !group.some(field => fields.includes(field)),
   )?.[0];
 }

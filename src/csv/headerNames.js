@@ -90,8 +90,9 @@ const VOCABULARY = {
     affixes: `${LABELS} description`,
   },
   qty: {
-    names: `qty quantity menge anzahl stuck stuckzahl quantite qte cantidad cant unidades uds`,
-    affixes: 'lineitem item net sold ordered transaction',
+    names: `qty quantity menge anzahl stuck stuckzahl quantite qte cantidad cant unidades uds pcs pieces`,
+    affixes:
+      'lineitem item net sold verkaufte vendue vendida ordered transaction',
   },
   amount: {
     names: `linetotal lineamount itemtotal netprice extendedprice gesamtpreis positionsbetrag
@@ -113,12 +114,13 @@ const VOCABULARY = {
   store: {
     names: `store branch shop outlet filiale filial geschaft laden markt magasin boutique
       pointdevente tienda sucursal puntodeventa location standort emplacement ubicacion site`,
-    affixes: `${IDS} ${LABELS} pos location`,
+    affixes: `${IDS} ${LABELS} pos sales location`,
   },
   filter: {
     names: `status statut etat estado linetype void voided cancelled canceled storno storniert annule
-      anulado direction richtung sens sentido`,
-    affixes: 'is financial payment order transaction',
+      anulado type typ tipo direction richtung sens sentido`,
+    affixes:
+      'is financial payment order transaction transaktions receipt event',
   },
 };
 

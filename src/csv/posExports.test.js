@@ -221,3 +221,51 @@ test('finds the receipt of a row whose number is shifted', async () => {
     time: '2025-03-17',
   });
 });
+
+test('reads equal totals as line amounts when they are quantity times price', async () => {
+  const rows = await readRows([
+    'ticket,time,item,qty,unit price,total',
+    '1,2025-03-17,Coffee,1,2.20,2.20',
+    '1,2025-03-17,Tea,1,2.20,2.20',
+  ]);
+
+  expect(rows.map(row => [row.total, row.amount])).toEqual([
+    [undefined, '2.2'],
+    [undefined, '2.2'],
+  ]);
+});
+
+test('asks for the quantity when an unknown number column is beside a unit price', async () => {
+  const { question } = await readLines('pos', [
+    'ticket,date,pezzi,price',
+    '1,2025-03-17,3,2.00',
+  ]);
+
+  expect(question).toEqual({ code: 'missingField', field: 'qty' });
+});
+
+test('reads the only number column as the line amount', async () => {
+  expect(
+    await readRows(['ticket,date,price', '1,2025-03-17,2.00']),
+  ).toMatchObject([{ amount: '2' }]);
+});
+
+test('rejects a refund that has a positive amount', async () => {
+  const rows = await readRows([
+    'Date,Receipt number,Receipt type,Net sales',
+    '2025-03-17,1,Sale,9',
+    '2025-03-17,2,Refund,9',
+  ]);
+
+  expect(rows.map(row => row.parseError)).toEqual([undefined, 'refund']);
+});
+
+test('leaves out a payout', async () => {
+  const rows = await readRows([
+    'Date,Type,Transaction ID,Amount',
+    '2025-03-17,Sale,A,5',
+    '2025-03-17,Payout,B,50',
+  ]);
+
+  expect(rows).toMatchObject([{ receiptNo: 'A' }]);
+});

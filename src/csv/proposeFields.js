@@ -29,9 +29,12 @@ function findDateColumn(columns, field) {
 function findTimeColumn(columns) {
   const candidates = columns.filter(
     ({ header, hasTimes, hasNumbers }) =>
-      hasTimes && (header ? matchHeader(header, 'timeOfDay') : !hasNumbers),
+      hasTimes &&
+      (matchHeader(header, 'timeOfDay') ||
+        (!hasNumbers && !matchHeader(header, 'avgDwellSec'))),
   );
   return sortBy(candidates, [
+    column => !matchHeader(column.header, 'timeOfDay'),
     column => column.hasNumbers,
     column => rankHeader(column.header, 'timeOfDay'),
   ])[0];

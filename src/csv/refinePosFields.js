@@ -3,16 +3,20 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import { assignField } from './fields';
-import { createWordMatcher } from './headerNames';
+import { createWordMatcher, matchHeader } from './headerNames';
 import { parseNumber } from './numbers';
 import { hasExtraCells } from './readTable';
 import { getFraction } from './statistics';
+import { isExcludedStatus, isRefundType } from './statuses';
 import { toKeyword } from './text';
 
 const SAMPLE_COUNT = 1000;
 // A column of receipt totals differs within no receipt, apart from faulty rows.
 const MIN_DIFFERING_RECEIPT_FRACTION = 0.1;
+const MAX_TYPE_COUNT = 50;
 const PRICE_TOLERANCE = 0.01;
+
+const TYPE_NAMES = ['type', 'typ', 'tipo'];
 
 const hasAreaWord = createWordMatcher('area zone bereich zona');
 const hasGrossWord = createWordMatcher('gross brutto brut bruto ttc');
@@ -94,6 +98,33 @@ function refineArea(fields, { columns, isAreaName }) {
     : renameFields(fields, { area: null });
 }
 
+/** A "Type" column matters only if it tells sales from refunds or payouts. */
+function refineTypeColumns(fields, { table }) {
+  return fields.map((field, index) => {
+    const header = table.headers[index];
+    if (
+      field !== 'filter' ||
+      !TYPE_NAMES.includes(matchHeader(header, field))
+    ) {
+      return field;
+    }
+    const values = uniq(
+      table.records.map(({ cells }) => cells[index] ?? ''),
+    ).slice(0, MAX_TYPE_COUNT);
+    return values.some(
+      value => isRefundType(value) || isExcludedStatus(header, value),
+    )
+      ? field
+      : null;
+  });
+}
+
+function isLineTotal({ total, qty = '1', unitPrice }) {
+  const difference =
+    estimateNumber(total) - estimateNumber(qty) * estimateNumber(unitPrice);
+  return Math.abs(difference) < PRICE_TOLERANCE;
+}
+
 /** Decides whether a row is a receipt or a line, since "Total" and "Amount" name either. */
 function refineRowLevel(fields, { table }) {
   const hasField = field => fields.includes(field);
@@ -115,11 +146,11 @@ function refineRowLevel(fields, { table }) {
       ? renameFields(fields, { unitPrice: null })
       : renameFields(fields, { amount: hasField('total') ? null : 'total' });
   }
-  // A refund can share the number of its sale without being a line of it.
-  if (
-    hasItemColumns &&
-    variesWithinReceipts(row => Math.max(estimateNumber(row.total), 0))
-  ) {
+  const hasLineTotals =
+    getFraction(multiRowReceipts, rows => rows.every(isLineTotal)) === 1 ||
+    // A refund can share the number of its sale without being a line of it.
+    variesWithinReceipts(row => Math.max(estimateNumber(row.total), 0));
+  if (hasItemColumns && hasLineTotals) {
     return renameFields(fields, { total: 'amount', unitPrice: null });
   }
   if (
@@ -186,15 +217,27 @@ function refineQuantity(fields) {
     : fields;
 }
 
+/** Without a quantity a price is the line's amount, unless an unmapped column may be the quantity. */
+function refinePriceWithoutQuantity(fields, { columns }) {
+  const mayHaveQuantity =
+    !fields.includes('total') &&
+    columns.some(({ index, hasNumbers }) => hasNumbers && !fields[index]);
+  return fields.includes('qty') || mayHaveQuantity
+    ? fields
+    : renameFields(fields, { unitPrice: 'amount' });
+}
+
 /** Corrects a POS mapping where a header's meaning depends on the content or on other columns. */
 export function refinePosFields(proposedFields, context) {
   return [
     refineShopifyOrder,
     refineUnnamedColumns,
     refineArea,
+    refineTypeColumns,
     refineRowLevel,
     refineQuantity,
     refinePrice,
+    refinePriceWithoutQuantity,
   ].reduce(
     (fields, refineFields) => refineFields(fields, context),
     proposedFields,

@@ -1,8 +1,9 @@
 import { assignField } from './fields';
-import { createWordMatcher } from './headerNames';
+import { createWordMatcher, matchHeader } from './headerNames';
 
 const hasMinuteUnit = createWordMatcher('min mins minutes minuten minutos');
 const hasOtherUnit = createWordMatcher('ms h hours stunden heures horas');
+const hasEntranceWord = createWordMatcher('entrance eingang entree entrada');
 const hasTotalWord = createWordMatcher('total sum all gesamt insgesamt summe');
 const hasVisitorWord =
   createWordMatcher(`in ins entries enters visitors visits footfall traffic
@@ -10,7 +11,7 @@ const hasVisitorWord =
   visitantes`);
 const hasOtherMeasureWord =
   createWordMatcher(`out outs exit exits outgoing outbound aus raus
-  austritte ausgange sortie sorties salida salidas occupancy belegung occupation ocupacion aforo
+  uit uscite saidas austritte ausgange sortie sorties salida salidas occupancy belegung occupation ocupacion aforo
   temp temperature temperatur temperatura rain humidity row id nr code zip lat latitude lon lng
   longitude year month week weekday day hour minute jahr monat woche kw tag stunde annee mois
   semaine jour heure ano mes semana dia hora sales revenue transactions umsatz ventes ventas
@@ -32,7 +33,8 @@ function findCountColumns(fields, columns) {
   const candidates = columns.filter(
     ({ index, header, hasNumbers, values }) =>
       // Numbers below "Entrance" are that entrance's counts.
-      [null, 'sensor'].includes(fields[index]) &&
+      (!fields[index] ||
+        (fields[index] === 'sensor' && hasEntranceWord(header))) &&
       (hasNumbers || (header && values.length === 0 && !fields[index])) &&
       !hasOtherMeasureWord(header),
   );
@@ -64,6 +66,19 @@ function mapCountColumns(fields, countColumns) {
     : fields;
 }
 
+/** "In (North)" and "In (South)" may be two doors or two views of one count, so the user is asked. */
+function hasCompetingVisitorColumn(fields, columns) {
+  const header = columns[fields.indexOf('visitorsIn')]?.header ?? '';
+  const name = matchHeader(header, 'visitorsIn');
+  return columns.some(
+    other =>
+      name &&
+      !fields[other.index] &&
+      matchHeader(other.header, 'visitorsIn') === name &&
+      (other.header === header || header.includes('(')),
+  );
+}
+
 /** Completes a traffic mapping: the dwell unit, and files with a column per sensor or area. */
 export function refineTrafficFields(proposedFields, { columns, isAreaName }) {
   const fields = refineDwellUnit(proposedFields, columns);
@@ -74,6 +89,9 @@ export function refineTrafficFields(proposedFields, { columns, isAreaName }) {
       hasNumbers &&
       isAreaName(header),
   );
+  if (hasCompetingVisitorColumn(fields, columns)) {
+    return assignField(fields, fields.indexOf('visitorsIn'), null);
+  }
   if (fields.includes('visitorsIn')) {
     return mapColumns(fields, areaColumns, 'areaVisitors');
   }

@@ -27,6 +27,11 @@ test.each([
 });
 
 test.each([
+  [
+    'an unknown time header',
+    ['Datum,Viertelstunde,Besucher', '2025-03-17,09:00,14'],
+  ],
+  ['a sensor number', ['time,sensor,fwd', '2025-03-17 09:00,1,14']],
   ['no header', ['2025-03-17,09:00,14']],
   ['a row index', [',quando,ingressi', '0,2025-03-17 09:00,14']],
   ['an end time first', ['To,From,In', '2025-03-17 10:00,2025-03-17 09:00,14']],
@@ -131,3 +136,12 @@ describe('a column per sensor or area', () => {
     });
   });
 });
+
+test.each(['Date,In (North),In (South)', 'Date,In,In'])(
+  'asks which column of %s holds the visitors',
+  async header => {
+    const { question } = await readLines('traffic', [header, '2025-03-17,4,3']);
+
+    expect(question).toEqual({ code: 'missingField', field: 'visitorsIn' });
+  },
+);

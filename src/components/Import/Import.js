@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListSkeleton, QueryView } from '@/common';
-import { ROUTES } from '@/navigation/routes';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { ListSkeleton, QueryView } from '@/common';
 import { useGetStoreDirectoryQuery } from '@/store/stores/storesApi';
 import ManagePage from '../Manage/ManagePage';
+import NoStores from '../StoreList/NoStores';
 import ImportWizard from './ImportWizard';
 import WizardViewport from './StepCard/WizardViewport';
 
 /** `params.storeId` preselects the store. */
 export default function Import({ route: { params } }) {
   const { t } = useTranslation();
-  const { openStoreScreen } = useAppNavigation();
   const query = useGetStoreDirectoryQuery();
 
   return (
@@ -18,18 +16,7 @@ export default function Import({ route: { params } }) {
       <QueryView fill query={query} skeleton={<ListSkeleton />}>
         {({ items: stores }) =>
           stores.length === 0 ? (
-            <EmptyState
-              illustration="stores"
-              title={t('import.noStoresTitle')}
-              message={t('import.noStoresMessage')}
-            >
-              <Button
-                requiresNetwork
-                icon="plus"
-                label={t('stores.add')}
-                onPress={() => openStoreScreen(ROUTES.storeSetup)}
-              />
-            </EmptyState>
+            <NoStores />
           ) : (
             <WizardViewport>
               <ImportWizard stores={stores} routeParams={params} />

@@ -15,7 +15,7 @@ const stores = [
 test('an organisation without stores is asked to add one', async () => {
   await openImport({ stores: [] });
 
-  expect(screen.getByText('Add a store first')).toBeOnTheScreen();
+  expect(screen.getByText('Add your first store')).toBeOnTheScreen();
 });
 
 test('a chain must choose the store before the file', async () => {

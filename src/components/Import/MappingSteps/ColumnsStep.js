@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import omit from 'lodash/omit';
 import { useTranslation } from 'react-i18next';
-import { CardHeader, CardSection } from '@/common';
+import { CardHeader, CardSection, QueryList } from '@/common';
 import { assignField } from '@/csv/fields';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import StepCard, { StepButton } from '../StepCard/StepCard';
@@ -11,8 +10,6 @@ import MappingNotes from './MappingNotes';
 import PreviewTable from './PreviewTable';
 
 const PREVIEW_ROW_COUNT = 10;
-// Otherwise a question that appears above the list would start out of view.
-const NO_POSITION_KEEPING = { disabled: true };
 
 export default function ColumnsStep({
   file,
@@ -86,9 +83,8 @@ export default function ColumnsStep({
       ]}
       footer={footer}
     >
-      <FlashList
+      <QueryList
         nestedScrollEnabled
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
         data={isWide ? [] : fields.map(field => ({ field }))}
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item, index }) => (
