@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardHeader, Divider, TableHeader, TableRow, TextLink } from '@/common';
@@ -10,6 +11,9 @@ import { describeRowError, listExportRows } from './rejectedRows';
 import ResultSummary from './ResultSummary';
 import { useRejectionColumns } from './useRejectionColumns';
 
+// FlashList cannot lay out a jump over more than about 10,000 unmeasured rows.
+const PAGE_SIZE = 5000;
+
 /** A finished job. The summary scrolls with the rejected rows, which leaves them room on a phone. */
 export default function JobResult({ job, source, omittedRowCount }) {
   const { t } = useTranslation();
@@ -18,6 +22,11 @@ export default function JobResult({ job, source, omittedRowCount }) {
   const csvExport = useCsvExport();
   const columns = useRejectionColumns();
   const storeName = useJobStore(job)?.name;
+  const [pageCount, setPageCount] = useState(1);
+  const listedErrors = useMemo(
+    () => job.errors.slice(0, pageCount * PAGE_SIZE),
+    [job.errors, pageCount],
+  );
   const context = { t, storeName, source };
 
   const message =
@@ -65,11 +74,15 @@ export default function JobResult({ job, source, omittedRowCount }) {
   return (
     <FlashList
       nestedScrollEnabled
-      data={job.errors}
+      data={listedErrors}
+      keyExtractor={error => String(error.index)}
       renderItem={({ item }) => (
         <TableRow columns={columns} row={describeRowError(item, context)} />
       )}
       ListHeaderComponent={header}
+      onEndReached={() =>
+        listedErrors.length < job.errors.length && setPageCount(pageCount + 1)
+      }
     />
   );
 }
