@@ -1,4 +1,5 @@
 import omit from 'lodash/omit';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardHeader, CardSection, QueryList } from '@/common';
 import { assignField } from '@/csv/fields';
@@ -25,14 +26,20 @@ export default function ColumnsStep({
   const { fields, formats, hasReceiptPrefix } = choices;
   const { rows, assignments, isPending } = conversion;
   const rowCount = file.table.records.length;
-  const records = file.table.records.slice(0, PREVIEW_ROW_COUNT);
+  const records = useMemo(
+    () => file.table.records.slice(0, PREVIEW_ROW_COUNT),
+    [file],
+  );
   const needsReview = assignments?.some(assignment => assignment.needsReview);
 
-  const changeField = (columnIndex, field) =>
-    onChange({
-      fields: assignField(fields, columnIndex, field),
-      formats: omit(formats, columnIndex),
-    });
+  const changeField = useCallback(
+    (columnIndex, field) =>
+      onChange({
+        fields: assignField(fields, columnIndex, field),
+        formats: omit(formats, columnIndex),
+      }),
+    [fields, formats, onChange],
+  );
   const changeFormat = (columnIndex, format) =>
     onChange({ formats: { ...formats, [columnIndex]: format } });
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Column, Row, Text } from '@/common';
@@ -21,7 +22,7 @@ function Cell({ text, color, style }) {
 }
 
 /** Shows `records` by column, which lets a file of 200 columns render only those in view. */
-export default function PreviewTable({ file, records, fields, onFieldChange }) {
+function PreviewTable({ file, records, fields, onFieldChange }) {
   const { t } = useTranslation();
   const { isWide } = useBreakpoint();
   const [size, onLayout] = useLayoutSize();
@@ -95,3 +96,5 @@ export default function PreviewTable({ file, records, fields, onFieldChange }) {
     </Row>
   );
 }
+
+export default memo(PreviewTable);
