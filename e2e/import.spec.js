@@ -172,6 +172,37 @@ test('exports in other formats give their totals', async ({
   }
 });
 
+test('a Windows-1252 file matches areas with accents', async ({
+  organisation,
+  page,
+  store,
+}) => {
+  for (const name of ['Käse', 'Gemüse', 'Süßwaren']) {
+    await organisation.api.post(`/stores/${store.id}/areas`, {
+      name,
+      type: 'aisle',
+      rect: { x: 0, y: 0, w: 0.1, h: 0.1 },
+    });
+  }
+
+  await importFile(page, 'traffic', readFixture('traffic-windows-1252'));
+
+  await expectRowCounts(page, 3, 0);
+});
+
+test('ambiguous dates are stored in the order that the user chooses', async ({
+  getTotals,
+  page,
+}) => {
+  await chooseFile(page, 'traffic', readFixture('traffic-ambiguous-dates'));
+
+  await pressButton(page, 'Apr 3, 2025 (Day first)');
+  await submitColumns(page);
+
+  await expectRowCounts(page, 2, 0);
+  expect((await getTotals('2025-04-03')).traffic).toBe(10);
+});
+
 test.describe('a file for a day that has 100 visitors', () => {
   test.beforeEach(async ({ organisation, page, store }) => {
     await organisation.importRows(store.id, 'traffic', [
