@@ -52,7 +52,6 @@ export default function TransactionsPage({ store, initialFilter }) {
     <Page
       isScrollable={false}
       title={t('transactions.title')}
-      badge={<LiveBadge />}
       subtitle={store.name}
       badge={filter.params.to >= filter.today && <LiveBadge />}
       toolbar={
