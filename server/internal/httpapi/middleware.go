@@ -6,9 +6,9 @@ import (
 	"log/slog"
 	"net/http"
 
+	"github.com/klauspost/compress/gzhttp"
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
-	"github.com/klauspost/compress/gzhttp"
 )
 
 // minCompressedBytes is about one TCP segment; compressing less saves no packet.
