@@ -7,6 +7,7 @@ import (
 	"net"
 
 	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
 )
 
 // SQLSTATE codes.
@@ -20,6 +21,12 @@ const (
 func IsInvalidText(err error) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && (postgresError.Code == characterNotInRepertoire || postgresError.Code == untranslatableCharacter)
+}
+
+// IsMissingReference reports whether a write referred to a row that does not exist. Operations
+// look such rows up first, so the row was deleted concurrently.
+func IsMissingReference(err error) bool {
+	return errors.Is(err, gorm.ErrForeignKeyViolated)
 }
 
 // IsUnavailable reports whether PostgreSQL refused or dropped a connection.

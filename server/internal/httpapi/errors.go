@@ -68,6 +68,9 @@ func describeError(err error) (int, Error) {
 		}
 		return httpError.Code, Error{Code: code, Message: fmt.Sprint(httpError.Message)}
 	}
+	if database.IsMissingReference(err) {
+		return http.StatusNotFound, Error{Code: "notFound", Message: "a referenced entity was deleted during the request"}
+	}
 	if database.IsInvalidText(err) {
 		return http.StatusUnprocessableEntity, Error{Code: "invalidValue", Message: "text contains a NUL character or invalid UTF-8"}
 	}

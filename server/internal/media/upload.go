@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/apperror"
@@ -53,7 +52,7 @@ func (s *Service) UploadFile(ctx context.Context, scope access.Scope, storeID uu
 	if err := s.storeFile(ctx, file, content); err != nil {
 		// An aborted request has cancelled ctx already.
 		removalErr := s.removeFile(context.WithoutCancel(ctx), file.ID)
-		return uuid.Nil, errors.Join(classifyUploadError(err), removalErr)
+		return uuid.Nil, errors.Join(convertDiskFullError(err), removalErr)
 	}
 	return file.ID, nil
 }
@@ -100,14 +99,10 @@ func (s *Service) writeContent(file *File, content io.Reader) (err error) {
 	return output.Sync()
 }
 
-// classifyUploadError gives a full disk and a concurrently deleted store their client-visible errors.
-func classifyUploadError(err error) error {
-	switch {
-	case errors.Is(err, syscall.ENOSPC), errors.Is(err, syscall.EDQUOT), errors.Is(err, syscall.EFBIG):
+// convertDiskFullError gives a full disk its client-visible error, and returns any other err unchanged.
+func convertDiskFullError(err error) error {
+	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || errors.Is(err, syscall.EFBIG) {
 		return errors.Join(apperror.New(apperror.Unavailable, "storageFull", "media storage is full"), err)
-	case errors.Is(err, gorm.ErrForeignKeyViolated):
-		return apperror.NewNotFound("store")
-	default:
-		return err
 	}
+	return err
 }
