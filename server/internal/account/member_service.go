@@ -15,6 +15,8 @@ import (
 	"floorsight/server/internal/retailstore"
 )
 
+var memberStores = retailstore.JoinTable{Name: "member_stores", OwnerColumn: "member_id"}
+
 // MemberInput holds the fields of a member that an admin sets.
 type MemberInput struct {
 	Email        string
@@ -130,9 +132,5 @@ func assignStores(ctx context.Context, tx *gorm.DB, scope access.Scope, member M
 	if _, err := retailstore.FindStores(ctx, tx.Clauses(clause.Locking{Strength: "KEY SHARE"}), scope, member.StoreIDs); err != nil {
 		return err
 	}
-	if err := tx.Exec("DELETE FROM member_stores WHERE member_id = ?", member.ID).Error; err != nil {
-		return err
-	}
-	return tx.Exec("INSERT INTO member_stores (member_id, store_id) SELECT ?, unnest(?::uuid[])",
-		member.ID, database.NewArray(member.StoreIDs)).Error
+	return memberStores.ReplaceStores(tx, member.ID, member.StoreIDs)
 }

@@ -58,6 +58,11 @@ func NewNotFound(entityName string) error {
 	return New(NotFound, "notFound", "%s does not exist", entityName)
 }
 
+// NewUnavailable reports that dependencyName does not answer. cause is logged, but not sent.
+func NewUnavailable(dependencyName string, cause error) error {
+	return errors.Join(New(Unavailable, "unavailable", "%s is unavailable", dependencyName), cause)
+}
+
 // GetCode returns the code of the Error in err's chain, or "" when there is none.
 func GetCode(err error) string {
 	if appError, ok := errors.AsType[*Error](err); ok {

@@ -8,11 +8,10 @@ import (
 
 const (
 	baselineWeekCount = 4
-	daysPerWeek       = 7
 
-	bucketMinutes  = 15
+	bucketMinutes  = calendar.MinutesPerQuarterHour
 	bucketDuration = bucketMinutes * time.Minute
-	slotsPerDay    = 24 * 60 / bucketMinutes
+	slotsPerDay    = calendar.MinutesPerDay / bucketMinutes
 )
 
 // eventDay holds the 15-minute buckets of one local date that start inside an event.
@@ -38,12 +37,12 @@ func listEventDays(event Event, timeZone calendar.TimeZone) []eventDay {
 	for instant.Before(event.EndsAt) {
 		day := eventDay{date: calendar.DateOf(instant), start: instant}
 		for ; instant.Before(event.EndsAt) && calendar.DateOf(instant) == day.date; instant = instant.Add(bucketDuration) {
-			day.slots = append(day.slots, (instant.Hour()*60+instant.Minute())/bucketMinutes)
+			day.slots = append(day.slots, (instant.Hour()*calendar.MinutesPerHour+instant.Minute())/bucketMinutes)
 		}
 		day.isWhole = calendar.DateOf(day.start.Add(-bucketDuration)) != day.date && calendar.DateOf(instant) != day.date
-		firstSameWeekday := firstDate.AddDays(int(day.date-firstDate) % daysPerWeek)
+		firstSameWeekday := firstDate.AddDays(int(day.date-firstDate) % calendar.DaysPerWeek)
 		for weekIndex := range day.baselineDates {
-			day.baselineDates[weekIndex] = firstSameWeekday.AddDays(-daysPerWeek * (weekIndex + 1))
+			day.baselineDates[weekIndex] = firstSameWeekday.AddDays(-calendar.DaysPerWeek * (weekIndex + 1))
 		}
 		days = append(days, day)
 	}

@@ -16,11 +16,7 @@ import (
 	"floorsight/server/internal/retailstore"
 )
 
-const (
-	minStartYear = 2000
-	maxStartYear = 2100
-	maxDayCount  = 366
-)
+const maxDayCount = 366
 
 // Input holds the fields of an event that a member sets.
 type Input struct {
@@ -49,9 +45,8 @@ func newEvent(ctx context.Context, tx *gorm.DB, scope access.Scope, eventID uuid
 	}
 	timeZone := stores[0].TimeZone
 	if input.TimeZone != "" {
-		if timeZone, err = calendar.LoadTimeZone(input.TimeZone); err != nil {
-			return Event{}, apperror.NewForField(apperror.Invalid, "timeZone", "invalidTimeZone",
-				"timeZone %q is not an IANA time zone", input.TimeZone)
+		if timeZone, err = calendar.ParseTimeZoneField(input.TimeZone); err != nil {
+			return Event{}, err
 		}
 	}
 	return Event{
@@ -67,9 +62,8 @@ func newEvent(ctx context.Context, tx *gorm.DB, scope access.Scope, eventID uuid
 }
 
 func validatePeriod(startsAt, endsAt time.Time) error {
-	if startsAt.Year() < minStartYear || startsAt.Year() > maxStartYear {
-		return apperror.NewForField(apperror.Invalid, "start", "invalidValue",
-			"start is in year %d, outside %d to %d", startsAt.Year(), minStartYear, maxStartYear)
+	if err := calendar.ValidateYear("start", startsAt); err != nil {
+		return err
 	}
 	if !endsAt.After(startsAt) {
 		return apperror.NewForField(apperror.Invalid, "end", "endNotAfterStart",

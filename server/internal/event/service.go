@@ -12,7 +12,10 @@ import (
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/apperror"
 	"floorsight/server/internal/database"
+	"floorsight/server/internal/retailstore"
 )
+
+var eventStores = retailstore.JoinTable{Name: "event_stores", OwnerColumn: "event_id"}
 
 // Service implements the operations on events.
 type Service struct {
@@ -73,11 +76,7 @@ func (s *Service) saveEvent(
 		if err := writeRow(tx, event); err != nil {
 			return err
 		}
-		if err := tx.Exec("DELETE FROM event_stores WHERE event_id = ?", eventID).Error; err != nil {
-			return err
-		}
-		return tx.Exec("INSERT INTO event_stores (event_id, store_id) SELECT ?, unnest(?::uuid[])",
-			eventID, database.NewArray(event.StoreIDs)).Error
+		return eventStores.ReplaceStores(tx, eventID, event.StoreIDs)
 	})
 	if err != nil {
 		return Event{}, fmt.Errorf("save event: %w", err)

@@ -7,12 +7,13 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"floorsight/server/internal/apitest"
+	"floorsight/server/internal/testenv"
 )
 
 func TestSIGKILLDuringImport(t *testing.T) {
 	t.Parallel()
 	environment := apitest.NewEnvironment(t)
-	server, db := startServer(t, environment), openDatabase(t, environment)
+	server, db := startServer(t, environment), testenv.OpenDatabase(t, environment["DATABASE_URL"])
 	admin, storeID := server.createStore(t)
 
 	jobID := interruptImport(t, db, admin, storeID, func() { server.stopWithSignal(t, syscall.SIGKILL) })

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"floorsight/server/internal/apitest"
+	"floorsight/server/internal/testenv"
 )
 
 // Mounting a small file system needs privileges. A file size limit needs none, and fails a
@@ -31,7 +32,7 @@ func TestFullDisk(t *testing.T) {
 
 		require.NoError(t, err)
 		assert.Empty(t, entries)
-		assert.Zero(t, queryInteger(t, openDatabase(t, environment), "SELECT count(*) FROM files"))
+		assert.Zero(t, queryInteger(t, testenv.OpenDatabase(t, environment["DATABASE_URL"]), "SELECT count(*) FROM files"))
 	})
 
 	t.Run("a file that fits is stored", func(t *testing.T) {

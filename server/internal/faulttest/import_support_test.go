@@ -12,7 +12,6 @@ import (
 	"gorm.io/gorm"
 
 	"floorsight/server/internal/apitest"
-	"floorsight/server/internal/database"
 )
 
 // importRowCount rows of 15 minutes span about ten days.
@@ -101,15 +100,6 @@ func assertRollupsEqualRawSums(t *testing.T, db *gorm.DB) {
 		GROUP BY 1, 2`).Scan(&rawSums).Error)
 	require.NoError(t, db.Table("store_metrics").Scan(&rollups).Error)
 	assert.ElementsMatch(t, rawSums, rollups)
-}
-
-func openDatabase(t *testing.T, environment map[string]string) *gorm.DB {
-	t.Helper()
-	db, err := database.Open(environment["DATABASE_URL"])
-	require.NoError(t, err)
-	// Closing fails when the test has stopped PostgreSQL.
-	t.Cleanup(func() { _ = database.Close(db) })
-	return db
 }
 
 func queryInteger(t *testing.T, db *gorm.DB, query string) int {

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"floorsight/server/internal/apitest"
+	"floorsight/server/internal/testenv"
 )
 
 func TestRedisOutage(t *testing.T) {
@@ -74,7 +75,7 @@ func TestLostTaskIsQueuedAgain(t *testing.T) {
 	redisServer.stopWithSignal(t, syscall.SIGKILL)
 	redisServer.start(t)
 
-	assertImportCompletes(t, openDatabase(t, environment), admin, jobID)
+	assertImportCompletes(t, testenv.OpenDatabase(t, environment["DATABASE_URL"]), admin, jobID)
 }
 
 func TestPostgresOutage(t *testing.T) {
@@ -83,7 +84,7 @@ func TestPostgresOutage(t *testing.T) {
 	admin, storeID := startServer(t, environment).createStore(t)
 
 	// SIGQUIT stops PostgreSQL without a checkpoint, so its restart is a crash recovery.
-	jobID := interruptImport(t, openDatabase(t, environment), admin, storeID, func() { cluster.stopWithSignal(t, syscall.SIGQUIT) })
+	jobID := interruptImport(t, testenv.OpenDatabase(t, environment["DATABASE_URL"]), admin, storeID, func() { cluster.stopWithSignal(t, syscall.SIGQUIT) })
 
 	t.Run("a read answers 503", func(t *testing.T) {
 		admin.Get(t, "/stores").RequireError(t, http.StatusServiceUnavailable, "unavailable")
@@ -96,7 +97,7 @@ func TestPostgresOutage(t *testing.T) {
 	cluster.start(t)
 
 	t.Run("the interrupted import finishes after the restart", func(t *testing.T) {
-		db := openDatabase(t, environment)
+		db := testenv.OpenDatabase(t, environment["DATABASE_URL"])
 		// Polling the API could still meet a pooled connection from before the restart.
 		apitest.WaitUntil(t, "the job is finished", func() bool { return queryInteger(t, db, "SELECT count(*) FROM import_payloads") == 0 })
 

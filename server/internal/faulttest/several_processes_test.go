@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"floorsight/server/internal/apitest"
+	"floorsight/server/internal/testenv"
 )
 
 func TestSeveralProcesses(t *testing.T) {
@@ -41,7 +42,7 @@ func TestSeveralProcesses(t *testing.T) {
 	})
 
 	t.Run("four overlapping imports into one store leave rollups equal to raw sums", func(t *testing.T) {
-		db, kinds := openDatabase(t, environment), []string{"traffic", "pos", "traffic", "pos"}
+		db, kinds := testenv.OpenDatabase(t, environment["DATABASE_URL"]), []string{"traffic", "pos", "traffic", "pos"}
 		lockHolder := blockRollups(t, db)
 		for index, kind := range kinds {
 			submitImport(t, clients[index], newImportInput(storeID, kind, index))

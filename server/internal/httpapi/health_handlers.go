@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 
 	"floorsight/server/internal/apperror"
 )
@@ -13,7 +12,7 @@ func (h *Handlers) GetLiveness(context.Context, GetLivenessRequestObject) (GetLi
 
 func (h *Handlers) GetReadiness(ctx context.Context, _ GetReadinessRequestObject) (GetReadinessResponseObject, error) {
 	if err := h.CheckReadiness(ctx); err != nil {
-		return nil, errors.Join(apperror.New(apperror.Unavailable, "unavailable", "PostgreSQL or Redis does not answer"), err)
+		return nil, apperror.NewUnavailable("PostgreSQL or Redis", err)
 	}
 	return GetReadiness200Response{}, nil
 }

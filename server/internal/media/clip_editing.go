@@ -11,13 +11,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"floorsight/server/internal/access"
-	"floorsight/server/internal/apperror"
+	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/retailstore"
-)
-
-const (
-	minRecordingYear = 2000
-	maxRecordingYear = 2100
 )
 
 // ClipDetails holds the fields of a clip that an admin sets.
@@ -105,9 +100,8 @@ func (s *Service) findClipForAdmin(ctx context.Context, scope access.Scope, clip
 
 // applyClipDetails validates details and returns clip with its values.
 func applyClipDetails(clip Clip, details ClipDetails) (Clip, error) {
-	if year := details.RecordedAt.Year(); year < minRecordingYear || year > maxRecordingYear {
-		return Clip{}, apperror.NewForField(apperror.Invalid, "recordedAt", "invalidValue",
-			"recordedAt is in year %d, expected %d to %d", year, minRecordingYear, maxRecordingYear)
+	if err := calendar.ValidateYear("recordedAt", details.RecordedAt); err != nil {
+		return Clip{}, err
 	}
 	clip.Camera = strings.TrimSpace(details.Camera)
 	clip.RecordedAt = details.RecordedAt

@@ -3,7 +3,6 @@ package queue
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -61,7 +60,7 @@ func (q *Queue) RegisterHandler(taskType string, handler Handler) {
 func (q *Queue) Enqueue(ctx context.Context, taskType string, payload []byte, options ...asynq.Option) error {
 	task := asynq.NewTask(taskType, payload, asynq.Queue(q.name))
 	if _, err := q.client.EnqueueContext(ctx, task, options...); err != nil {
-		return errors.Join(apperror.New(apperror.Unavailable, "unavailable", "task queue is unavailable"), err)
+		return apperror.NewUnavailable("task queue", err)
 	}
 	return nil
 }

@@ -120,5 +120,5 @@ func (l *Limiter) newLimitError(ctx context.Context, rule Rule, key string) erro
 }
 
 func newUnavailableError(cause error) error {
-	return errors.Join(apperror.New(apperror.Unavailable, "unavailable", "rate limiter is unavailable"), cause)
+	return apperror.NewUnavailable("rate limiter", cause)
 }

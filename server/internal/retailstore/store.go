@@ -85,3 +85,8 @@ func SelectStores(ctx context.Context, db *gorm.DB, scope access.Scope, filterID
 	}
 	return stores, err
 }
+
+// ListStoreIDs returns the ids of stores, in the same order.
+func ListStoreIDs(stores []Store) []uuid.UUID {
+	return lo.Map(stores, func(store Store, _ int) uuid.UUID { return store.ID })
+}

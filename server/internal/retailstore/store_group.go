@@ -16,6 +16,8 @@ import (
 	"floorsight/server/internal/database"
 )
 
+var groupStores = JoinTable{Name: "store_group_stores", OwnerColumn: "group_id"}
+
 // StoreGroup is a row of table store_groups.
 type StoreGroup struct {
 	ID      uuid.UUID
@@ -86,11 +88,7 @@ func (s *Service) saveGroup(
 		if result.RowsAffected == 0 {
 			return apperror.NewNotFound("store group")
 		}
-		if err := tx.Exec("DELETE FROM store_group_stores WHERE group_id = ?", groupID).Error; err != nil {
-			return err
-		}
-		return tx.Exec("INSERT INTO store_group_stores (group_id, store_id) SELECT ?, unnest(?::uuid[])",
-			groupID, database.NewArray(group.StoreIDs)).Error
+		return groupStores.ReplaceStores(tx, groupID, group.StoreIDs)
 	})
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return StoreGroup{}, apperror.NewForField(apperror.Conflict, "name", "groupNameTaken",

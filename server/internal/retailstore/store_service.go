@@ -107,10 +107,9 @@ func (s *Service) DeleteStore(ctx context.Context, scope access.Scope, storeID u
 
 // applyStoreInput validates input and returns store with its values.
 func applyStoreInput(store Store, input StoreInput) (Store, error) {
-	timeZone, err := calendar.LoadTimeZone(input.TimeZone)
+	timeZone, err := calendar.ParseTimeZoneField(input.TimeZone)
 	if err != nil {
-		return Store{}, apperror.NewForField(apperror.Invalid, "timeZone", "invalidTimeZone",
-			"timeZone %q is not an IANA time zone", input.TimeZone)
+		return Store{}, err
 	}
 	if input.Currency == "" || !currency.IsValid(input.Currency) {
 		return Store{}, apperror.NewForField(apperror.Invalid, "currency", "invalidCurrency",
