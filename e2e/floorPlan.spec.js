@@ -1,3 +1,4 @@
+const fs = require('node:fs/promises');
 const { SAMPLE_PLAN_PATH, uploadFloorPlan } = require('../dev/uploadFloorPlan');
 const { expect, test } = require('./support/fixtures');
 
@@ -148,6 +149,26 @@ test('tapping a display inside a department shows its figures', async ({
   await expect(
     page.getByRole('complementary', { name: CANDLES.name }),
   ).toContainText(/40.*1m 36s.*2\.5%/);
+});
+
+test('the dashboard’s area table is exported', async ({
+  page,
+  organisation,
+  openApp,
+}) => {
+  const store = await createStoreWithPlan(organisation, [LIVING]);
+  await organisation.importRows(store.id, 'traffic', [
+    { periodStart: '2024-03-01T10:00', area: LIVING.name, visitorsIn: '1300' },
+  ]);
+  await openApp();
+  await openStoreScreen(page, /Show latest day/);
+  const download = page.waitForEvent('download');
+
+  await getButton(page, 'Export CSV').click();
+
+  expect(await fs.readFile(await (await download).path(), 'utf8')).toContain(
+    'Harbor Mall,2024-03-01,Living,Department,1300,,,',
+  );
 });
 
 for (const [shape, width, height] of [

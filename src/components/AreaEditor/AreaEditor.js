@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, QueryView, StoreLoader } from '@/common';
 import { getVisibleData } from '@/store/api/getVisibleData';
 import { useListAreasQuery } from '@/store/areas/areasApi';
+import { sortRows } from '@/utils/sortRows';
 import EditorPage from './EditorPage';
 
 function AreaLoader({ store }) {
@@ -12,7 +14,12 @@ function AreaLoader({ store }) {
     { id: store.id },
     { refetchOnMountOrArgChange: true },
   );
-  const storedAreas = getVisibleData(query)?.items;
+  const items = getVisibleData(query)?.items;
+  // The server's order puts "Aisle 10" before "Aisle 2".
+  const storedAreas = useMemo(
+    () => items && sortRows(items, area => area.name),
+    [items],
+  );
   return storedAreas ? (
     <EditorPage store={store} storedAreas={storedAreas} />
   ) : (

@@ -21,13 +21,19 @@ export default function SizeLabel({
   const positionStyle = useAnimatedStyle(() => {
     const box = getFrameBox(rect, viewport.get(), planBox);
     const centeredLeft = box.left + (box.width - width) / 2;
-    const maxLeft = getFrameSize(planBox).width - width;
+    const frameSize = getFrameSize(planBox);
     const topAbove = box.top - GAP - height;
+    const top = topAbove >= 0 ? topAbove : box.top + box.height + GAP;
     return {
       opacity: width > 0 && !draggedRect.get() ? 1 : 0,
       transform: [
-        { translateX: Math.max(0, Math.min(centeredLeft, maxLeft)) },
-        { translateY: topAbove >= 0 ? topAbove : box.top + box.height + GAP },
+        {
+          translateX: Math.max(
+            0,
+            Math.min(centeredLeft, frameSize.width - width),
+          ),
+        },
+        { translateY: Math.max(0, Math.min(top, frameSize.height - height)) },
       ],
     };
   });

@@ -1,12 +1,19 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/common';
-import { colors } from '@/theme';
+import { colors, heatScale } from '@/theme';
 import { convertToBox } from '../FloorPlan/planLayout';
 import styles from './styles';
 
 const MIN_NAME_SIZE = { width: 48, height: 40 };
 const MIN_RANK_SIZE = 18;
+
+/** The next darker step separates an area from a parent of the same colour. */
+function getBorderColor(fillColor) {
+  return fillColor
+    ? (heatScale[heatScale.indexOf(fillColor) + 1] ?? fillColor)
+    : colors.borderStrong;
+}
 
 /** The name and value where they fit, else the area's rank in the list, else nothing. */
 function AreaLabel({ area, size: { width, height }, hasName, isSelected }) {
@@ -58,7 +65,7 @@ function AreaButton({
 }) {
   const planSize = { width: planWidth, height: planHeight };
   const labelBox = convertToBox(area.labelRect, planSize);
-  const borderColor = area.color ? colors.surface : colors.borderStrong;
+  const borderColor = getBorderColor(area.color);
   return (
     <>
       <Touchable

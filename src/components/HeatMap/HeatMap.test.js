@@ -32,6 +32,21 @@ const FIGURES = {
     },
   },
 };
+const TIP = {
+  kind: 'dwellDrop',
+  storeId: 'store-1',
+  storeName: 'Harbor Mall',
+  currency: 'EUR',
+  areaId: AISLE.id,
+  areaName: AISLE.name,
+  threshold: 15,
+  params: {
+    dropPercent: 20,
+    avgDwellSec: 96,
+    priorAvgDwellSec: 120,
+    traffic: 1200,
+  },
+};
 
 function readRanking() {
   return within(screen.getByLabelText(/^Areas by/))
@@ -176,4 +191,40 @@ test('traffic without dwell times is explained', async () => {
   await pressControl('Dwell', 'radio');
 
   expect(screen.getByText('No dwell times for this period')).toBeOnTheScreen();
+});
+
+test('the dashboard of an earlier day opens the heat map of that day', async () => {
+  const { api } = await openHeatMap();
+  await pressControl('Back');
+  await pressControl('Previous day');
+
+  await pressControl('Heat map');
+
+  expect(api.getHeatMap).toHaveBeenLastCalledWith({
+    id: 'store-1',
+    from: '2027-01-08',
+    to: '2027-01-08',
+  });
+});
+
+test('another range can be picked', async () => {
+  const { api } = await openHeatMap();
+
+  await pressControl(/^Date range/);
+  await pressControl('Last month', 'radio');
+  await pressControl('Apply');
+
+  expect(api.getHeatMap).toHaveBeenLastCalledWith({
+    id: 'store-1',
+    from: '2026-12-01',
+    to: '2026-12-31',
+  });
+});
+
+test('an area with a tip links to it', async () => {
+  await openHeatMap({ recommendations: { items: [TIP] } });
+
+  await pressControl('See tip');
+
+  expect(screen.getByText(/less time in Aisle 1/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, HeaderButton, Page, QueryView } from '@/common';
@@ -19,13 +19,15 @@ import { useAreaRanking } from './useAreaRanking';
 
 const INITIAL_OPTIONS = { metric: 'traffic', isDensity: false, areaType: null };
 
-export default function HeatMapPage({ store, areaId, selectedRange }) {
+export default function HeatMapPage({ store, params }) {
+  const { areaId, from, to, preset = 'last7Days' } = params;
+  const selectedRange = from ? { from, to } : { preset };
+  const options = { ...INITIAL_OPTIONS, ...params };
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isWide } = useBreakpoint();
   const today = useToday([store]);
   const range = resolveRange(selectedRange, today);
-  const [options, setOptions] = useState(INITIAL_OPTIONS);
   const [sheetSize, onSheetLayout] = useLayoutSize();
   const query = useGetHeatMapQuery({ id: store.id, ...range });
   const heatMap = getVisibleData(query);
@@ -43,8 +45,12 @@ export default function HeatMapPage({ store, areaId, selectedRange }) {
     id => navigation.setParams({ areaId: id }),
     [navigation],
   );
-  const selectRange = ({ preset, from, to }) =>
-    navigation.setParams({ preset, from, to });
+  const selectRange = newRange =>
+    navigation.setParams({
+      preset: newRange.preset,
+      from: newRange.from,
+      to: newRange.to,
+    });
 
   const selectionProps = {
     ranking,
@@ -69,7 +75,7 @@ export default function HeatMapPage({ store, areaId, selectedRange }) {
           today={today}
           options={options}
           onChangeRange={selectRange}
-          onChangeOptions={changes => setOptions({ ...options, ...changes })}
+          onChangeOptions={navigation.setParams}
         />
       }
       panel={
@@ -96,7 +102,7 @@ export default function HeatMapPage({ store, areaId, selectedRange }) {
                 heatMap={heatMap}
                 ranking={ranking}
                 onChangeRange={selectRange}
-                onResetOptions={() => setOptions(INITIAL_OPTIONS)}
+                onResetOptions={() => navigation.setParams(INITIAL_OPTIONS)}
               />
             )}
             <HeatMapCard

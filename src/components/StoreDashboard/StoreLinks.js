@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, Row } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useToday } from '@/hooks/useToday';
 import { ROUTES } from '@/navigation/routes';
 import { selectCanViewVideo } from '@/store/session/sessionSlice';
 import styles from './styles';
@@ -21,16 +22,18 @@ function StoreLink({ routeName, params, ...buttonProps }) {
 }
 
 /** The buttons that lead from a store's dashboard to its other screens. */
-export default function StoreLinks({ store: { id: storeId }, date }) {
+export default function StoreLinks({ store, date }) {
+  const storeId = store.id;
   const { t } = useTranslation();
   const canViewVideo = useSelector(selectCanViewVideo);
+  const isToday = date === useToday([store]);
   return (
     <Row wrap>
       <StoreLink
         icon="floor-plan"
         label={t('heatMap.title')}
         routeName={ROUTES.heatMap}
-        params={{ storeId }}
+        params={isToday ? { storeId } : { storeId, from: date, to: date }}
       />
       <StoreLink
         icon="receipt-text-outline"
