@@ -2298,7 +2298,7 @@ components:
       type: object
       required: [storeId, kind, rows]
       properties:
-        storeId: { $ref: '#/components/schemas/Id' }
+        storeId: { type: string }
         kind: { $ref: '#/components/schemas/RecordKind' }
         rows: { $ref: '#/components/schemas/Rows' }
     IngestResult:

@@ -28,6 +28,8 @@ const (
 	lastUseResolution = time.Minute
 )
 
+var keyStores = retailstore.JoinTable{Name: "api_key_stores", OwnerColumn: "api_key_id"}
+
 // APIKey is a row of table api_keys.
 type APIKey struct {
 	ID    uuid.UUID
@@ -93,7 +95,7 @@ func (s *Service) CreateKey(ctx context.Context, scope access.Scope, keyID uuid.
 		if err := tx.Create(&key).Error; err != nil {
 			return err
 		}
-		return tx.Exec("INSERT INTO api_key_stores SELECT ?, unnest(?::uuid[])", keyID, database.NewArray(key.StoreIDs)).Error
+		return keyStores.ReplaceStores(tx, keyID, key.StoreIDs)
 	})
 	if err != nil {
 		return APIKey{}, "", fmt.Errorf("create API key: %w", err)

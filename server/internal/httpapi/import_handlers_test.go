@@ -144,6 +144,7 @@ func TestImportRefusesInvalidRequest(t *testing.T) {
 		{"a row that is not an object", "rows", []any{7}, http.StatusUnprocessableEntity, "invalidValue"},
 		{"unknown kind", "kind", "weather", http.StatusUnprocessableEntity, "invalidValue"},
 		{"no store", "storeId", nil, http.StatusUnprocessableEntity, "invalidValue"},
+		{"malformed store id", "storeId", "unknown", http.StatusNotFound, "notFound"},
 		{"unknown store", "storeId", uuid.New(), http.StatusNotFound, "notFound"},
 		{"long file name", "fileName", strings.Repeat("a", 256), http.StatusUnprocessableEntity, "invalidValue"},
 	}

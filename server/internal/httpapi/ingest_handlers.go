@@ -13,8 +13,12 @@ const defaultImportPageSize = 50
 
 func (h *Handlers) CreateImport(ctx context.Context, request CreateImportRequestObject) (CreateImportResponseObject, error) {
 	body := request.Body
+	storeID, err := parseStoreID(body.StoreID)
+	if err != nil {
+		return nil, err
+	}
 	job, err := h.Ingest.CreateImport(ctx, getScope(ctx), newEntityID(ctx, request.Params.IdempotencyKey), ingest.ImportInput{
-		RowsInput:       ingest.RowsInput{StoreID: body.StoreID, Kind: ingest.Kind(body.Kind), RowsJSON: body.Rows},
+		RowsInput:       ingest.RowsInput{StoreID: storeID, Kind: ingest.Kind(body.Kind), RowsJSON: body.Rows},
 		FileName:        body.FileName,
 		ReplaceExisting: lo.FromPtr(body.ReplaceExisting),
 	})
@@ -46,7 +50,11 @@ func (h *Handlers) ListImports(ctx context.Context, request ListImportsRequestOb
 
 func (h *Handlers) IngestRows(ctx context.Context, request IngestRowsRequestObject) (IngestRowsResponseObject, error) {
 	body := request.Body
-	input := ingest.RowsInput{StoreID: body.StoreID, Kind: ingest.Kind(body.Kind), RowsJSON: body.Rows}
+	storeID, err := parseStoreID(body.StoreID)
+	if err != nil {
+		return nil, err
+	}
+	input := ingest.RowsInput{StoreID: storeID, Kind: ingest.Kind(body.Kind), RowsJSON: body.Rows}
 	result, err := h.Ingest.IngestRows(ctx, getAPIKeyScope(ctx), input)
 	if err != nil {
 		return nil, err

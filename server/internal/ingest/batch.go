@@ -74,9 +74,6 @@ func (s *Service) IngestRows(ctx context.Context, scope access.Scope, input Rows
 
 // validateInput checks everything but the cells, which can only reject their own rows.
 func validateInput(input RowsInput) (rowCount int, err error) {
-	if input.StoreID == uuid.Nil {
-		return 0, apperror.NewForField(apperror.Invalid, "storeId", "invalidValue", "storeId is required")
-	}
 	if input.Kind != Traffic && input.Kind != POS {
 		return 0, apperror.NewForField(apperror.Invalid, "kind", "invalidValue", "kind %.20q is not traffic or pos", input.Kind)
 	}

@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"floorsight/server/internal/access"
+	"floorsight/server/internal/apperror"
 	"floorsight/server/internal/retailstore"
 )
 
@@ -42,7 +43,11 @@ func (s *Service) RunImportTask(ctx context.Context, payload []byte) error {
 	if err != nil {
 		return fmt.Errorf("find import job: %w", err)
 	}
-	if err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return s.runImport(ctx, tx, &job) }); err != nil {
+	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return s.runImport(ctx, tx, &job) })
+	if isStoreDeleted := apperror.GetCode(err) == "notFound"; isStoreDeleted {
+		return nil
+	}
+	if err != nil {
 		return errors.Join(fmt.Errorf("run import job: %w", err), s.countFailedAttempt(ctx, jobID))
 	}
 	if job.Status == Done {

@@ -10,6 +10,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"floorsight/server/internal/apperror"
+	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/queue"
 	"floorsight/server/internal/testenv"
 )
@@ -64,6 +65,14 @@ func TestImportDelivery(t *testing.T) {
 		store := createTestStore(t, service)
 		jobID := insertUnqueuedJob(t, store)
 		require.NoError(t, service.DB.Delete(&store.Store).Error)
+
+		assert.NoError(t, service.RunImportTask(t.Context(), jobID[:]))
+	})
+
+	t.Run("a task that waits for its store's deletion ends without an error", func(t *testing.T) {
+		store := createTestStore(t, service)
+		jobID := insertUnqueuedJob(t, store)
+		fixture.StartStoreDeletion(t, service.DB, store.ID)
 
 		assert.NoError(t, service.RunImportTask(t.Context(), jobID[:]))
 	})

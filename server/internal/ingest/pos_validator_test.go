@@ -27,6 +27,7 @@ func TestValidateReceiptsRejectsRows(t *testing.T) {
 		{"no receipt number", []cells{{"receiptNo": "", "total": "1"}}, map[int]string{1: codeMissingValue}},
 		{"no total", []cells{{}}, map[int]string{1: codeMissingValue}},
 		{"decimal comma", []cells{{"total": "12,50"}}, map[int]string{1: codeInvalidNumber}},
+		{"a barcode as the total", []cells{{"total": "036000291452"}}, map[int]string{1: codeNumberTooLarge}},
 		{"negative total", []cells{{"total": "-18.50"}}, map[int]string{1: codeRefund}},
 		{"negative quantity", []cells{{"qty": "-1", "amount": "0"}}, map[int]string{1: codeRefund}},
 		{"fractional quantity", []cells{{"qty": "0.35", "amount": "2"}}, map[int]string{1: codeInvalidCount}},

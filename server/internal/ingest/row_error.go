@@ -3,6 +3,8 @@ package ingest
 import (
 	"fmt"
 
+	"floorsight/server/internal/calendar"
+
 	"github.com/samber/lo"
 )
 
@@ -32,7 +34,7 @@ var reasonsByCode = map[string]string{
 	codeMissingValue:      "is required",
 	codeInvalidText:       fmt.Sprintf("exceeds %d characters or contains a NUL character", maxTextLength),
 	codeInvalidDate:       "is not an ISO 8601 date",
-	codeDateOutOfRange:    fmt.Sprintf("is outside the years %d to %d", minYear, maxYear),
+	codeDateOutOfRange:    fmt.Sprintf("is outside the years %d to %d", calendar.MinYear, calendar.MaxYear),
 	codeSkippedLocalTime:  "does not exist in the store's time zone, because DST skips it",
 	codeInvalidCount:      "is not an integer of 0 or more",
 	codeInvalidNumber:     "is not a decimal number",

@@ -13,12 +13,13 @@ import (
 	"floorsight/server/internal/retailstore"
 )
 
-// The numeric limits keep every sum over a day's records within a bigint.
+// The numeric limits reject a wrongly mapped column, such as barcodes, whose sum would overflow
+// a bigint and so fail every report that includes it.
 const (
 	maxTextLength = 200
 	maxCount      = 1_000_000
 	maxDwellSec   = 24 * 60 * 60
-	maxAmount     = 100_000_000_000
+	maxAmount     = 10_000_000_000
 
 	thousandthsDigitCount = 3
 )
@@ -111,7 +112,7 @@ func (p *rowParser) parseTimes(field string) []recordTime {
 		p.rejectRow(codeInvalidDate, field)
 		return nil
 	}
-	if year := parsed.value.Year(); year < minYear || year > maxYear {
+	if !calendar.IsSupportedYear(parsed.value.Year()) {
 		p.rejectRow(codeDateOutOfRange, field)
 		return nil
 	}

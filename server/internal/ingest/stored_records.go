@@ -43,6 +43,8 @@ func (s *Service) DeleteRecords(ctx context.Context, scope access.Scope, storeID
 	if err := scope.RequireAdmin(); err != nil {
 		return err
 	}
+	// Deleting years of records can outlast the client's timeout, which must not roll it back.
+	ctx = context.WithoutCancel(ctx)
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		store, err := retailstore.LockStore(ctx, tx, scope, storeID)
 		if err != nil {

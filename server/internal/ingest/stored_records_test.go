@@ -1,6 +1,7 @@
 package ingest
 
 import (
+	"context"
 	"fmt"
 	"testing"
 
@@ -60,5 +61,13 @@ func TestStoredRecords(t *testing.T) {
 		store.importRows(t, POS, newPOSRow("A-1", cells{"total": "7"}))
 
 		assert.EqualValues(t, 7_000, store.sumDay(t, "2024-03-01").SalesThousandths)
+	})
+
+	t.Run("a deletion outlasts its request", func(t *testing.T) {
+		store := createStoreWithRecords(t)
+		cancelledContext, cancel := context.WithCancel(t.Context())
+		cancel()
+
+		assert.NoError(t, service.DeleteRecords(cancelledContext, store.scope, store.ID, POS, parseRange("2024-03-01", "2024-03-01")))
 	})
 }

@@ -5,12 +5,7 @@ import (
 	"time"
 )
 
-const (
-	minYear = 2000
-	maxYear = 2100
-
-	maxOffsetSec = 14 * 60 * 60
-)
+const maxOffsetSec = 14 * 60 * 60
 
 var offsetLayoutsByLength = map[int]string{len("Z"): "Z07", len("+01"): "Z07", len("+0100"): "Z0700", len("+01:00"): "Z07:00"}
 

@@ -5,6 +5,8 @@ import (
 	"testing"
 	"time"
 
+	"floorsight/server/internal/calendar"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -47,7 +49,7 @@ func TestParseTimestampInvertsFormatting(t *testing.T) {
 	random := rand.New(rand.NewPCG(3, 4))
 	for range 1000 {
 		zone := time.FixedZone("", (random.IntN(105)-48)*15*60)
-		instant := time.Date(minYear, time.January, 1+random.IntN(36_000), 0, 0, random.IntN(86_400), 0, zone)
+		instant := time.Date(calendar.MinYear, time.January, 1+random.IntN(36_000), 0, 0, random.IntN(86_400), 0, zone)
 		text := instant.Format([]string{time.RFC3339, "2006-01-02 15:04:05-0700"}[random.IntN(2)])
 
 		parsed, ok := parseTimestamp(text)
