@@ -36,6 +36,8 @@ func (s *Service) ApplyAreaChanges(ctx context.Context, scope access.Scope, stor
 	if err != nil {
 		return nil, err
 	}
+	// Deleting years of records can outlast the client's timeout, which must not roll it back.
+	ctx = context.WithoutCancel(ctx)
 	var areas []Area
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		store, err := LockStore(ctx, tx, scope, storeID)

@@ -69,6 +69,8 @@ func (s *Service) DeleteArea(ctx context.Context, scope access.Scope, areaID uui
 	if err := scope.RequireAdmin(); err != nil {
 		return err
 	}
+	// Deleting years of records can outlast the client's timeout, which must not roll it back.
+	ctx = context.WithoutCancel(ctx)
 	area, err := s.GetArea(ctx, scope, areaID)
 	if err != nil {
 		return err

@@ -61,4 +61,18 @@ func TestDeletionOutlastsItsRequest(t *testing.T) {
 
 		assert.NoError(t, service.DeleteStore(cancelledContext, admin, store.ID))
 	})
+
+	t.Run("an area", func(t *testing.T) {
+		area := fixture.CreateArea(t, service.DB, fixture.CreateStore(t, service.DB, admin, "Europe/Berlin", "EUR"), "Aisle 1")
+
+		assert.NoError(t, service.DeleteArea(cancelledContext, admin, area.ID))
+	})
+
+	t.Run("an area among other changes", func(t *testing.T) {
+		area := fixture.CreateArea(t, service.DB, fixture.CreateStore(t, service.DB, admin, "Europe/Berlin", "EUR"), "Aisle 1")
+
+		_, err := service.ApplyAreaChanges(cancelledContext, admin, area.StoreID, retailstore.AreaChanges{DeletedIDs: []uuid.UUID{area.ID}})
+
+		assert.NoError(t, err)
+	})
 }
