@@ -5,6 +5,8 @@ import (
 	"errors"
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"floorsight/server/internal/account"
 	"floorsight/server/internal/apikey"
 	"floorsight/server/internal/event"
@@ -60,11 +62,12 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 	handlers.APIKeys = &apikey.Service{DB: deps.db, Now: deps.Now}
 	handlers.Realtime = realtime.NewHub(deps.redis, deps.Settings.RedisNamespace, deps.Logger)
 	handlers.Ingest = &ingest.Service{
-		DB:            deps.db,
-		Now:           deps.Now,
-		Tasks:         deps.tasks,
-		Logger:        deps.Logger,
-		PublishChange: handlers.Realtime.PublishChange,
+		DB:              deps.db,
+		Now:             deps.Now,
+		Tasks:           deps.tasks,
+		Logger:          deps.Logger,
+		IngestSemaphore: semaphore.NewWeighted(ingest.MaxConcurrentIngestCount),
+		PublishChange:   handlers.Realtime.PublishChange,
 	}
 	deps.tasks.RegisterHandler(ingest.ImportTaskType, handlers.Ingest.RunImportTask)
 	loops = append(loops, handlers.Realtime.Run, handlers.Ingest.RunRequeueLoop)

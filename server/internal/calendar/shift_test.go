@@ -2,22 +2,15 @@ package calendar_test
 
 import (
 	"math/rand/v2"
-	"strings"
 	"testing"
 	"time"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/fixture"
 )
-
-// parseRange parses an ISO 8601 interval of two dates.
-func parseRange(text string) calendar.Range {
-	from, to, _ := strings.Cut(text, "/")
-	return calendar.Range{From: lo.Must(calendar.ParseDate(from)), To: lo.Must(calendar.ParseDate(to))}
-}
 
 func TestShiftMovesRange(t *testing.T) {
 	testCases := []struct {
@@ -37,23 +30,23 @@ func TestShiftMovesRange(t *testing.T) {
 	}
 	for _, testCase := range testCases {
 		t.Run(testCase.name, func(t *testing.T) {
-			dates := parseRange(testCase.dates)
+			dates := fixture.ParseRange(testCase.dates)
 
-			assert.Equal(t, parseRange(testCase.expected), calendar.NewShift(dates, testCase.comparison).MoveRange(dates))
+			assert.Equal(t, fixture.ParseRange(testCase.expected), calendar.NewShift(dates, testCase.comparison).MoveRange(dates))
 		})
 	}
 }
 
 func TestShiftStopsABucketAtTheEndOfTheMonth(t *testing.T) {
-	shift := calendar.NewShift(parseRange("2024-03-01/2024-03-31"), calendar.PreviousPeriod)
+	shift := calendar.NewShift(fixture.ParseRange("2024-03-01/2024-03-31"), calendar.PreviousPeriod)
 
-	assert.Equal(t, parseRange("2024-02-25/2024-02-29"), shift.MoveRange(parseRange("2024-03-25/2024-03-31")))
+	assert.Equal(t, fixture.ParseRange("2024-02-25/2024-02-29"), shift.MoveRange(fixture.ParseRange("2024-03-25/2024-03-31")))
 }
 
 func TestWeeksStartOnMondayAndAreClipped(t *testing.T) {
-	expected := []calendar.Range{parseRange("2024-12-28/2024-12-29"), parseRange("2024-12-30/2025-01-05"), parseRange("2025-01-06/2025-01-06")}
+	expected := []calendar.Range{fixture.ParseRange("2024-12-28/2024-12-29"), fixture.ParseRange("2024-12-30/2025-01-05"), fixture.ParseRange("2025-01-06/2025-01-06")}
 
-	assert.Equal(t, expected, parseRange("2024-12-28/2025-01-06").Split(calendar.Week))
+	assert.Equal(t, expected, fixture.ParseRange("2024-12-28/2025-01-06").Split(calendar.Week))
 }
 
 func TestSplitCoversEachDateOnce(t *testing.T) {

@@ -119,7 +119,7 @@ func TestOverlappingEvents(t *testing.T) {
 	})
 
 	t.Run("an event that ends at midnight does not overlap the next date", func(t *testing.T) {
-		dates := calendar.Range{From: parseDate("2024-06-16"), To: parseDate("2024-06-20")}
+		dates := calendar.Range{From: fixture.ParseDate("2024-06-16"), To: fixture.ParseDate("2024-06-20")}
 
 		events, err := s.ListOverlappingEvents(t.Context(), s.admin, nil, dates)
 
@@ -128,7 +128,7 @@ func TestOverlappingEvents(t *testing.T) {
 	})
 
 	t.Run("a store selection excludes the events of other stores", func(t *testing.T) {
-		dates := calendar.Range{From: parseDate("2024-06-01"), To: parseDate("2024-06-20")}
+		dates := calendar.Range{From: fixture.ParseDate("2024-06-01"), To: fixture.ParseDate("2024-06-20")}
 
 		events, err := s.ListOverlappingEvents(t.Context(), s.admin, []uuid.UUID{otherStore.ID}, dates)
 

@@ -7,12 +7,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"floorsight/server/internal/access"
-	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/event"
 	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/retailstore"
@@ -43,14 +41,14 @@ func newScenario(t *testing.T, db *gorm.DB) scenario {
 }
 
 func (s scenario) setTime(instant string) {
-	s.Now = func() time.Time { return parseInstant(instant) }
+	s.Now = func() time.Time { return fixture.ParseInstant(instant) }
 }
 
 // createEvent creates an event for s.store and otherStores.
 func (s scenario) createEvent(t *testing.T, start, end string, otherStores ...retailstore.Store) uuid.UUID {
 	t.Helper()
 	input := newInput(s.store.ID)
-	input.StartsAt, input.EndsAt, input.TimeZone = parseInstant(start), parseInstant(end), s.store.TimeZone.String()
+	input.StartsAt, input.EndsAt, input.TimeZone = fixture.ParseInstant(start), fixture.ParseInstant(end), s.store.TimeZone.String()
 	for _, store := range otherStores {
 		input.StoreIDs = append(input.StoreIDs, store.ID)
 	}
@@ -72,7 +70,7 @@ func (s scenario) insertWeeks(t *testing.T, store retailstore.Store, lastTime st
 	t.Helper()
 	var records []fixture.Traffic
 	var receipts []fixture.Receipts
-	lastDate, clockTime := parseDate(lastTime[:len(time.DateOnly)]), lastTime[len(time.DateOnly):]
+	lastDate, clockTime := fixture.ParseDate(lastTime[:len(time.DateOnly)]), lastTime[len(time.DateOnly):]
 	for index, value := range values {
 		if value != noData {
 			localTime := lastDate.AddDays(7*(index+1-len(values))).String() + clockTime
@@ -88,7 +86,7 @@ func (s scenario) insertWeeks(t *testing.T, store retailstore.Store, lastTime st
 func (s scenario) insertSteadyTraffic(t *testing.T, start, end string, interval time.Duration, visitorCount int) {
 	t.Helper()
 	var records []fixture.Traffic
-	for instant := parseInstant(start); instant.Before(parseInstant(end)); instant = instant.Add(interval) {
+	for instant := fixture.ParseInstant(start); instant.Before(fixture.ParseInstant(end)); instant = instant.Add(interval) {
 		records = append(records, fixture.Traffic{Time: instant.Format(time.RFC3339), Visitors: visitorCount})
 	}
 	fixture.InsertTraffic(t, s.DB, s.store, records...)
@@ -104,12 +102,4 @@ func formatComparison(comparison event.Comparison) string {
 	}
 	return fmt.Sprintf("%s / %s = %s%%",
 		formatValue(comparison.GetActual()), formatValue(comparison.GetBaseline()), formatValue(comparison.ComputeLift()))
-}
-
-func parseInstant(text string) time.Time {
-	return lo.Must(time.Parse(time.RFC3339, text))
-}
-
-func parseDate(text string) calendar.Date {
-	return lo.Must(calendar.ParseDate(text))
 }

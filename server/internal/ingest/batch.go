@@ -51,6 +51,11 @@ func (s *Service) IngestRows(ctx context.Context, scope access.Scope, input Rows
 	if _, err := validateInput(input); err != nil {
 		return Result{}, err
 	}
+	if err := s.IngestSemaphore.Acquire(ctx, 1); err != nil {
+		return Result{}, fmt.Errorf("wait for other ingest requests: %w", err)
+	}
+	defer s.IngestSemaphore.Release(1)
+
 	var result Result
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		store, err := retailstore.LockStore(ctx, tx, scope, input.StoreID)

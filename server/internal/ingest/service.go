@@ -8,10 +8,15 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"floorsight/server/internal/queue"
 )
+
+// MaxConcurrentIngestCount keeps requests that wait for a store's lock from taking every
+// database connection, which would stall the reads of all organisations.
+const MaxConcurrentIngestCount = 6
 
 // Kind is a kind of record.
 type Kind string
@@ -28,6 +33,8 @@ type Service struct {
 	Now    func() time.Time
 	Tasks  *queue.Queue
 	Logger *slog.Logger
+	// IngestSemaphore has MaxConcurrentIngestCount units, of which each IngestRows call holds one.
+	IngestSemaphore *semaphore.Weighted
 	// PublishChange is called after each commit that changed a store's records.
 	PublishChange func(ctx context.Context, orgID, storeID uuid.UUID)
 }

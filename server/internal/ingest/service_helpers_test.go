@@ -7,11 +7,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/semaphore"
 
 	"floorsight/server/internal/access"
-	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/figure"
 	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/queue"
@@ -26,11 +25,12 @@ func startService(t *testing.T) *Service {
 	redisClient, namespace := testenv.NewRedis(t)
 	logger := slog.New(slog.DiscardHandler)
 	service := &Service{
-		DB:            testenv.NewDatabase(t),
-		Now:           time.Now,
-		Tasks:         queue.New(redisClient, namespace, logger),
-		Logger:        logger,
-		PublishChange: func(context.Context, uuid.UUID, uuid.UUID) {},
+		DB:              testenv.NewDatabase(t),
+		Now:             time.Now,
+		Tasks:           queue.New(redisClient, namespace, logger),
+		Logger:          logger,
+		IngestSemaphore: semaphore.NewWeighted(MaxConcurrentIngestCount),
+		PublishChange:   func(context.Context, uuid.UUID, uuid.UUID) {},
 	}
 	service.Tasks.RegisterHandler(ImportTaskType, service.RunImportTask)
 	require.NoError(t, service.Tasks.Start())
@@ -71,18 +71,14 @@ func (s testStore) importRows(t *testing.T, kind Kind, rows ...cells) ImportJob 
 // sumDay returns the store's rollup for one date.
 func (s testStore) sumDay(t *testing.T, date string) figure.Sums {
 	t.Helper()
-	sums, err := rollup.SumStores(t.Context(), s.service.DB, []rollup.StoreRange{{StoreID: s.ID, Dates: parseRange(date, date)}})
+	sums, err := rollup.SumStores(t.Context(), s.service.DB, []rollup.StoreRange{{StoreID: s.ID, Dates: fixture.ParseRange(date)}})
 	require.NoError(t, err)
 	return sums[0]
 }
 
 func (s testStore) summarizeRecords(t *testing.T, from, to string) map[Kind]RecordSummary {
 	t.Helper()
-	summaries, err := s.service.SummarizeRecords(t.Context(), s.scope, s.ID, parseRange(from, to))
+	summaries, err := s.service.SummarizeRecords(t.Context(), s.scope, s.ID, fixture.ParseRange(from+"/"+to))
 	require.NoError(t, err)
 	return summaries
-}
-
-func parseRange(from, to string) calendar.Range {
-	return calendar.Range{From: lo.Must(calendar.ParseDate(from)), To: lo.Must(calendar.ParseDate(to))}
 }

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"testing"
 
+	"floorsight/server/internal/fixture"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -20,7 +22,7 @@ func TestStoredRecords(t *testing.T) {
 		return store
 	}
 	deleteRecords := func(t *testing.T, store testStore, kind Kind) {
-		require.NoError(t, service.DeleteRecords(t.Context(), store.scope, store.ID, kind, parseRange("2024-03-01", "2024-03-03")))
+		require.NoError(t, service.DeleteRecords(t.Context(), store.scope, store.ID, kind, fixture.ParseRange("2024-03-01/2024-03-03")))
 	}
 
 	t.Run("the summary has the count and the local dates of each kind", func(t *testing.T) {
@@ -68,6 +70,6 @@ func TestStoredRecords(t *testing.T) {
 		cancelledContext, cancel := context.WithCancel(t.Context())
 		cancel()
 
-		assert.NoError(t, service.DeleteRecords(cancelledContext, store.scope, store.ID, POS, parseRange("2024-03-01", "2024-03-01")))
+		assert.NoError(t, service.DeleteRecords(cancelledContext, store.scope, store.ID, POS, fixture.ParseRange("2024-03-01/2024-03-01")))
 	})
 }

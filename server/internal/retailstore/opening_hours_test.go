@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/retailstore"
 )
 
@@ -24,7 +25,7 @@ func TestFindOpeningPeriodAt(t *testing.T) {
 		"2024-03-03T03:59:59+01:00": true,
 		"2024-03-03T04:00:00+01:00": false,
 	} {
-		_, isOpen := saturdayNightStore.FindOpeningPeriodAt(lo.Must(time.Parse(time.RFC3339, instant)))
+		_, isOpen := saturdayNightStore.FindOpeningPeriodAt(fixture.ParseInstant(instant))
 
 		assert.Equal(t, expected, isOpen, instant)
 	}
