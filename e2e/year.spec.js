@@ -58,7 +58,7 @@ test.describe('with data from 2022 to 2024', () => {
   test('the export has a row for each month', async ({ page }) => {
     const { fileName, lines } = await exportCsv(page);
 
-    expect(fileName).toBe('year-traffic_2024-01-01_2024-12-31.csv');
+    expect(fileName).toBe('floorsight-year-traffic-2024-01-01_2024-12-31.csv');
     expect(lines[2]).toBe(
       'All stores,2024-02-01,2024-02-29,900,2023-02-01,2023-02-28,200,350,',
     );

@@ -4,7 +4,7 @@ import { isMoneyMetric } from '@/utils/metrics';
 import { getPointChange, pairPoints } from './series';
 
 export function buildFileName(reportName, { from, to }) {
-  return `${kebabCase(reportName)}_${from}_${to}.csv`;
+  return `floorsight-${kebabCase(reportName)}-${from}_${to}.csv`;
 }
 
 /** Returns the last date that the comparison total of the trend's metric includes. */

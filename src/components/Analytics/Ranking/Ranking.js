@@ -1,13 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ListSkeleton,
-  PickerChip,
-  QueryView,
-  Row,
-  Switch,
-  Text,
-} from '@/common';
+import { ListSkeleton, PickerChip, QueryView, SwitchChip } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
 import { useGetRankingQuery } from '@/store/analytics/analyticsApi';
 import { getVisibleData } from '@/store/api/getVisibleData';
@@ -18,7 +11,6 @@ import { ComparisonChip, MetricChip, RangeChip } from '../FilterControls';
 import { useAnalyticsFilters } from '../useAnalyticsFilters';
 import { buildRankingFile } from './buildRankingFile';
 import RankingList from './RankingList';
-import styles from './styles';
 import { useVisibleMetrics } from './useRankingColumns';
 
 const BASES = ['value', 'change'];
@@ -39,16 +31,11 @@ function RankingOptions() {
         value={rankingBasis}
         onChange={value => changeFilters({ rankingBasis: value })}
       />
-      <Row justify="space-between" style={styles.switchChip}>
-        <Text variant="small" weight="medium" style={styles.shrinking}>
-          {t('ranking.likeForLike')}
-        </Text>
-        <Switch
-          label={t('ranking.likeForLike')}
-          value={isLikeForLike}
-          onChange={value => changeFilters({ isLikeForLike: value })}
-        />
-      </Row>
+      <SwitchChip
+        label={t('ranking.likeForLike')}
+        value={isLikeForLike}
+        onChange={value => changeFilters({ isLikeForLike: value })}
+      />
     </>
   );
 }

@@ -1,11 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardSection, Column, TableHeader, TableRow, Text } from '@/common';
+import {
+  CardSection,
+  Column,
+  QueryList,
+  TableHeader,
+  TableRow,
+  Text,
+} from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { ROUTES } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import ReportNotes from '../ReportNotes';
@@ -14,7 +19,6 @@ import { rankStores } from './rankStores';
 import styles from './styles';
 import { useRankingColumns } from './useRankingColumns';
 
-const NO_POSITION_KEEPING = { disabled: true };
 /** With more stores, the total comes first, where it is seen without scrolling. */
 const MAX_STORE_COUNT_ABOVE_TOTAL = 10;
 
@@ -53,7 +57,6 @@ function ExclusionTitle() {
 export default function RankingList({ query, ranking, order, onSort }) {
   const { cardGap } = useBreakpoint();
   const { openStoreScreen } = useAppNavigation();
-  const refreshControl = useRefreshControl(query);
   const [overviewSize, onOverviewLayout] = useLayoutSize();
   const [isHeaderPinned, setIsHeaderPinned] = useState(false);
   const rows = useMemo(() => listRows(ranking, order), [order, ranking]);
@@ -99,13 +102,12 @@ export default function RankingList({ query, ranking, order, onSort }) {
 
   return (
     <Column fill role="table">
-      <FlashList
+      <QueryList
+        query={query}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.storeId ?? row.type}
         getItemType={row => row.type}
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        refreshControl={refreshControl}
         ListHeaderComponent={
           <Column
             gap={cardGap}

@@ -4,13 +4,6 @@ import { colors, radii, sizes, spacing } from '@/theme';
 export default StyleSheet.create({
   growing: { flexGrow: 1 },
   shrinking: { flexShrink: 1 },
-  switchChip: {
-    paddingHorizontal: spacing.md,
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderRadius: radii.control,
-    borderWidth: 1,
-  },
   highlight: { flexDirection: 'row', flexGrow: 1 },
   // The rows of the list draw the table's card between them.
   row: {
