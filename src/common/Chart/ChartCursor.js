@@ -19,6 +19,7 @@ export default function ChartCursor({ layout, renderCursor, renderTooltip }) {
     return Gesture.Race(
       // A vertical drag is left to the page's scroll view.
       Gesture.Pan()
+        .withTestId('chart-drag')
         .runOnJS(true)
         .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .onUpdate(moveCursor),

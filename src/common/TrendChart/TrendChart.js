@@ -10,6 +10,9 @@ import { MARK_STYLES } from '../Chart/markStyles';
 import styles from './styles';
 
 const MIN_LABEL_SPACING = 72;
+/** Where points are closer than this, a line of normal width would merge into a solid area. */
+const DENSE_SLOT_WIDTH = 2;
+const DENSE_STROKE_WIDTH = 1.25;
 
 /**
  * A line over a dashed comparison line, or over a band between `bounds` (`{lowerBound,
@@ -51,7 +54,7 @@ export default function TrendChart({
         ...map(bounds, 'upperBound'),
       ])}
       renderCursor={renderCursor}
-      renderMarks={({ getX, getY }) => (
+      renderMarks={({ getX, getY, slotWidth }) => (
         <>
           {bounds && <BandSeries bounds={bounds} getX={getX} getY={getY} />}
           <LineSeries
@@ -62,6 +65,9 @@ export default function TrendChart({
           />
           <LineSeries
             isFilled={!bounds}
+            strokeWidth={
+              slotWidth < DENSE_SLOT_WIDTH ? DENSE_STROKE_WIDTH : undefined
+            }
             values={values}
             getX={getX}
             getY={getY}

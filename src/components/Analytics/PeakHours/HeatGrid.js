@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -27,6 +28,23 @@ function listSlots(cells) {
   return slots;
 }
 
+function ClosedBlock({ isNarrow }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      aria-label={t('peakHours.closed')}
+      style={[styles.cell, styles.closedCell]}
+    >
+      {isNarrow ? (
+        <Icon name="lock-outline" size={16} color="textMuted" />
+      ) : (
+        <GridText>{t('peakHours.closed')}</GridText>
+      )}
+    </View>
+  );
+}
+
 function GridTitle({ style, ...textProps }) {
   return (
     <View style={[styles.title, style]}>
@@ -37,7 +55,6 @@ function GridTitle({ style, ...textProps }) {
 
 /** Lays out the API's `cells` with a row for each weekday, or a column where the hours do not fit across. */
 export default function HeatGrid({ hours, cells, renderCell }) {
-  const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useBreakpoint();
   const [size, onLayout] = useLayoutSize();
@@ -88,9 +105,9 @@ export default function HeatGrid({ hours, cells, renderCell }) {
           {listSlots(weekdayCells).map(({ cell, isClosed, hourCount }) => (
             <View key={cell.hour} style={{ flex: hourCount }}>
               {isClosed ? (
-                <View style={[styles.cell, styles.closedCell]}>
-                  <GridText variant="micro">{t('peakHours.closed')}</GridText>
-                </View>
+                <ClosedBlock
+                  isNarrow={isTransposed ? isPhone : hourCount === 1}
+                />
               ) : (
                 renderCell(cell)
               )}

@@ -3,9 +3,10 @@ import { DataTable, DeltaLabel } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
 import { getYear } from '@/utils/dates';
 
-/** The figures of `points` with a row for each month. */
+/** The figures of `points` with a row for each month, then `total`, a point without a date. */
 export default function MonthRows({
   points,
+  total,
   metric,
   currency,
   currentTitle,
@@ -19,9 +20,14 @@ export default function MonthRows({
     {
       key: 'month',
       title: t('trend.granularities.month'),
-      flex: 0.55,
+      flex: 0.65,
       renderCell: point =>
-        format.date(point.date, isOneYear ? 'shortMonth' : 'shortMonthYear'),
+        point === total
+          ? t('export.total')
+          : format.date(
+              point.date,
+              isOneYear ? 'shortMonth' : 'shortMonthYear',
+            ),
     },
     {
       key: 'current',
@@ -47,8 +53,8 @@ export default function MonthRows({
   return (
     <DataTable
       columns={columns}
-      rows={points}
-      getRowKey={point => point.date}
+      rows={[...points, total]}
+      getRowKey={point => point.date ?? 'total'}
     />
   );
 }

@@ -86,6 +86,11 @@ export default function MonthsCard({ trend }) {
       </CardSection>
       <MonthTable
         points={points}
+        total={{
+          value: current.totals[metric],
+          comparison: { value: comparison.totals[metric] },
+          changePercent: trend.changePercent[metric],
+        }}
         metric={metric}
         currency={currency}
         currentTitle={formatYears(current)}
