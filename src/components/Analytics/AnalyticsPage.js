@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
   Button,
@@ -9,6 +10,7 @@ import {
   Page,
   Row,
   SegmentedControl,
+  Spacer,
   StorePickerChip,
   Toolbar,
 } from '@/common';
@@ -18,6 +20,8 @@ import { selectionChanged } from '@/store/filters/filtersSlice';
 import styles from './styles';
 import { useAnalyticsFilters } from './useAnalyticsFilters';
 
+/** In a lower window, at normal text size, several toolbar rows would leave the report no room. */
+const MIN_HEIGHT_FOR_WRAPPING = 560;
 const ICONS_BY_SEGMENT = {
   trend: 'chart-line',
   year: 'chart-bar',
@@ -73,6 +77,7 @@ export default function AnalyticsPage({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isPhone, isWide } = useBreakpoint();
+  const { height, fontScale } = useWindowDimensions();
   const { segment, selection, changeFilters } = useAnalyticsFilters();
 
   const segmentControl = (
@@ -102,6 +107,41 @@ export default function AnalyticsPage({
     />
   );
 
+  function renderToolbar() {
+    if (isPhone) {
+      return (
+        <>
+          {segmentControl}
+          <Toolbar>
+            {controls}
+            {viewControls}
+          </Toolbar>
+        </>
+      );
+    }
+    const chips = (
+      <>
+        {storeChip}
+        {controls}
+        {secondaryControls}
+        {currencyChip}
+        {isWide && <Spacer />}
+        {viewControls}
+      </>
+    );
+    return height / fontScale < MIN_HEIGHT_FOR_WRAPPING ? (
+      <Toolbar>
+        {!isWide && segmentControl}
+        {chips}
+      </Toolbar>
+    ) : (
+      <>
+        {!isWide && segmentControl}
+        <Row wrap>{chips}</Row>
+      </>
+    );
+  }
+
   return (
     <Page
       {...pageProps}
@@ -130,25 +170,7 @@ export default function AnalyticsPage({
           {isWide && segmentControl}
         </>
       }
-      toolbar={
-        <>
-          {!isWide && segmentControl}
-          {isPhone ? (
-            <Toolbar>
-              {controls}
-              {viewControls}
-            </Toolbar>
-          ) : (
-            <Row wrap>
-              {storeChip}
-              {controls}
-              {secondaryControls}
-              {currencyChip}
-              <Row style={isWide && styles.viewControls}>{viewControls}</Row>
-            </Row>
-          )}
-        </>
-      }
+      toolbar={renderToolbar()}
     />
   );
 }

@@ -3,7 +3,6 @@ import { colors, radii, spacing } from '@/theme';
 
 export default StyleSheet.create({
   growing: { flexGrow: 1 },
-  viewControls: { marginLeft: 'auto' },
   notes: { columnGap: spacing.xl, rowGap: spacing.sm },
   note: { maxWidth: '100%' },
   rank: {

@@ -32,13 +32,13 @@ export default function HeatGridCard({
     cells.map(cell => cell[metric]),
     { startsAtZero: false },
   );
-  const formatValue = value =>
+  // Only the legend has room for the currency symbol.
+  const formatCellValue = value =>
     format.compactMetric(
       metric !== 'conversion' && value >= MIN_WHOLE_VALUE
         ? Math.round(value)
         : value,
       metric,
-      currency,
     );
 
   return (
@@ -47,7 +47,10 @@ export default function HeatGridCard({
         title={t('peakHours.gridTitle', { metric: t(`metrics.${metric}`) })}
         subtitle={t(`peakHours.gridSubtitles.${metric}`)}
       >
-        <HeatLegend scale={scale} formatValue={formatValue} />
+        <HeatLegend
+          scale={scale}
+          formatValue={bound => format.compactMetric(bound, metric, currency)}
+        />
       </CardHeader>
       <HeatGrid
         hours={hours}
@@ -55,7 +58,7 @@ export default function HeatGridCard({
         renderCell={cell => (
           <HeatCell
             cell={cell}
-            text={formatValue(cell[metric])}
+            text={formatCellValue(cell[metric])}
             heatColors={
               cell[metric] === null ? undefined : scale.getColors(cell[metric])
             }

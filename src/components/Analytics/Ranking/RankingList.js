@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -57,6 +57,7 @@ function ExclusionTitle() {
 export default function RankingList({ query, ranking, order, onSort }) {
   const { cardGap } = useBreakpoint();
   const { openStoreScreen } = useAppNavigation();
+  const listRef = useRef(null);
   const [overviewSize, onOverviewLayout] = useLayoutSize();
   const [isHeaderPinned, setIsHeaderPinned] = useState(false);
   const rows = useMemo(() => listRows(ranking, order), [order, ranking]);
@@ -64,6 +65,10 @@ export default function RankingList({ query, ranking, order, onSort }) {
   const { summary, highlights } = ranking;
   const openStore = ({ storeId }) =>
     openStoreScreen(ROUTES.storeDashboard, { storeId });
+
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [order]);
 
   function renderRowContent(row) {
     switch (row.type) {
@@ -103,6 +108,7 @@ export default function RankingList({ query, ranking, order, onSort }) {
   return (
     <Column fill role="table">
       <QueryList
+        ref={listRef}
         query={query}
         data={rows}
         renderItem={renderRow}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes } from '@/theme';
 
 export default StyleSheet.create({
   growing: { flexGrow: 1 },
