@@ -57,7 +57,7 @@ func (f feed) measureCoverage(store retailstore.Store, day rollup.Day, now calen
 	var coveredHours [calendar.HoursPerDay]bool
 	for _, bucket := range day.Buckets {
 		if f.coversHour(bucket) {
-			coveredHours[bucket.StartMinute/calendar.MinutesPerHour] = true
+			coveredHours[bucket.GetHour()] = true
 		}
 	}
 	coverage := DayCoverage{Date: day.Date}

@@ -15,9 +15,9 @@ type Cutoffs struct {
 	Receipts calendar.LocalTime
 }
 
-// FindCutoff returns the end of the 15-minute bucket of lastRecordAt, or of now when
+// findCutoff returns the end of the 15-minute bucket of lastRecordAt, or of now when
 // lastRecordAt is zero.
-func FindCutoff(zone calendar.TimeZone, lastRecordAt, now time.Time) calendar.LocalTime {
+func findCutoff(zone calendar.TimeZone, lastRecordAt, now time.Time) calendar.LocalTime {
 	const step = calendar.MinutesPerQuarterHour
 	cutoff := zone.GetLocalTime(now)
 	if !lastRecordAt.IsZero() {

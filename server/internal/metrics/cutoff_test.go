@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/metrics"
 	"floorsight/server/internal/testenv"
 )
@@ -13,11 +14,11 @@ import (
 func TestRunningYear(t *testing.T) {
 	t.Parallel()
 	org := newOrganisation(t, testenv.NewDatabase(t))
-	org.addTrade("2026-01-08T10:00", 100, 10)
-	org.addTrade("2026-01-09T12:14", 20, 15)
-	org.addTrade("2026-01-09T12:15", 300, 1)
-	org.addTrade("2026-06-01T10:00", 4000, 1)
-	org.addTrade("2027-01-08T20:00", 100, 12)
+	org.addVisitorsAndReceipts("2026-01-08T10:00", 100, 10)
+	org.addVisitorsAndReceipts("2026-01-09T12:14", 20, 15)
+	org.addVisitorsAndReceipts("2026-01-09T12:15", 300, 1)
+	org.addVisitorsAndReceipts("2026-06-01T10:00", 4000, 1)
+	org.addVisitorsAndReceipts("2027-01-08T20:00", 100, 12)
 	org.addTraffic(traffic{Time: "2027-01-09T12:00", Visitors: 50})
 	org.addStore("Asia/Tokyo", "EUR")
 	trend := org.getTrend(metrics.TrendQuery{
@@ -40,8 +41,8 @@ func TestRunningYear(t *testing.T) {
 
 	t.Run("the reported cutoffs are those of the stores with data", func(t *testing.T) {
 		assert.Equal(t, &metrics.Cutoffs{
-			Traffic:  calendar.LocalTime{Date: parseDate("2026-01-09"), Minute: 12*60 + 15},
-			Receipts: calendar.LocalTime{Date: parseDate("2026-01-08"), Minute: 20*60 + 15},
+			Traffic:  calendar.LocalTime{Date: fixture.ParseDate("2026-01-09"), Minute: 12*60 + 15},
+			Receipts: calendar.LocalTime{Date: fixture.ParseDate("2026-01-08"), Minute: 20*60 + 15},
 		}, trend.Cutoffs)
 	})
 

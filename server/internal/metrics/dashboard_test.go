@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/metrics"
 	"floorsight/server/internal/testenv"
 )
@@ -15,7 +16,7 @@ import (
 const today = "2027-01-09"
 
 func (o *testOrganisation) getDashboard(date string) metrics.Dashboard {
-	dashboard, err := o.service.GetDashboard(o.t.Context(), o.scope, o.store.ID, new(parseDate(date)), calendar.PreviousWeek)
+	dashboard, err := o.service.GetDashboard(o.t.Context(), o.scope, o.store.ID, new(fixture.ParseDate(date)), calendar.PreviousWeek)
 	require.NoError(o.t, err)
 	return dashboard
 }
@@ -42,7 +43,7 @@ func TestDashboard(t *testing.T) {
 		dashboard := org.getDashboard(today)
 
 		assert.False(t, dashboard.HasData)
-		assert.Equal(t, new(parseDate("2026-11-30")), dashboard.Status.LatestDataDate)
+		assert.Equal(t, new(fixture.ParseDate("2026-11-30")), dashboard.Status.LatestDataDate)
 	})
 
 	t.Run("a day with only area traffic says so", func(t *testing.T) {
@@ -56,13 +57,13 @@ func TestDashboard(t *testing.T) {
 		org := newOrganisation(t, db)
 		org.addTraffic(traffic{Time: "2027-01-05T23:30", Visitors: 40, AreaID: org.addArea().ID})
 
-		assert.Equal(t, new(parseDate("2027-01-05")), org.getDashboard(today).Status.LatestDataDate)
+		assert.Equal(t, new(fixture.ParseDate("2027-01-05")), org.getDashboard(today).Status.LatestDataDate)
 	})
 
 	t.Run("an area has its gap to the store's conversion", func(t *testing.T) {
 		org := newOrganisation(t, db)
 		areaID := org.addArea().ID
-		org.addTrade("2027-01-09T10:00", 400, 48)
+		org.addVisitorsAndReceipts("2027-01-09T10:00", 400, 48)
 		org.addTraffic(traffic{Time: "2027-01-09T10:00", Visitors: 50, AreaID: areaID})
 		org.addReceipts(receipts{Time: "2027-01-09T10:00", Count: 4, AreaID: areaID})
 

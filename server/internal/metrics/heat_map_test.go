@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"floorsight/server/internal/figure"
+	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/metrics"
 	"floorsight/server/internal/testenv"
 )
@@ -96,12 +97,12 @@ func TestHeatMap(t *testing.T) {
 	t.Run("an empty range names the latest day with area traffic", func(t *testing.T) {
 		org, _ := setUpArea(t, map[string]int{"2024-05-01T10:00": 100})
 
-		assert.Equal(t, new(parseDate("2024-05-01")), org.getHeatMap(march).LatestDataDate)
+		assert.Equal(t, new(fixture.ParseDate("2024-05-01")), org.getHeatMap(march).LatestDataDate)
 	})
 
 	t.Run("deleting an area leaves the store's figures unchanged", func(t *testing.T) {
 		org, areaID := setUpArea(t, map[string]int{"2024-03-01T10:00": 60})
-		org.addTrade("2024-03-01T10:00", 100, 5)
+		org.addVisitorsAndReceipts("2024-03-01T10:00", 100, 5)
 		org.addReceipts(receipts{Time: "2024-03-01T10:00", Total: 7, AreaID: areaID})
 		expected := org.getHeatMap(march).StoreFigures
 

@@ -1,7 +1,6 @@
 package metrics_test
 
 import (
-	"strings"
 	"testing"
 	"time"
 
@@ -40,7 +39,7 @@ func newOrganisation(t *testing.T, db *gorm.DB) *testOrganisation {
 }
 
 func (o *testOrganisation) setTime(instant string) {
-	o.service.Now = func() time.Time { return lo.Must(time.Parse(time.RFC3339, instant)) }
+	o.service.Now = func() time.Time { return fixture.ParseInstant(instant) }
 }
 
 func (o *testOrganisation) addStore(timeZoneName, currencyCode string) {
@@ -71,8 +70,8 @@ func (o *testOrganisation) addReceipts(groups ...receipts) {
 	fixture.InsertReceipts(o.t, o.service.DB, o.store, groups...)
 }
 
-// addTrade inserts visitors and receipts of 10.00 at the same time.
-func (o *testOrganisation) addTrade(time string, visitors, receiptCount int) {
+// addVisitorsAndReceipts inserts visitors and receipts of 10.00 at the same time.
+func (o *testOrganisation) addVisitorsAndReceipts(time string, visitors, receiptCount int) {
 	o.addTraffic(traffic{Time: time, Visitors: visitors})
 	o.addReceipts(receipts{Time: time, Count: receiptCount, Total: 10})
 }
@@ -93,12 +92,7 @@ func (o *testOrganisation) getDailyTrend(dates string) metrics.Trend {
 
 // newFilter selects every store for a date, or for two dates joined by a slash.
 func newFilter(dates string) metrics.Filter {
-	bounds := strings.Split(dates, "/")
-	return metrics.Filter{Dates: calendar.Range{From: parseDate(bounds[0]), To: parseDate(bounds[len(bounds)-1])}}
-}
-
-func parseDate(text string) calendar.Date {
-	return lo.Must(calendar.ParseDate(text))
+	return metrics.Filter{Dates: fixture.ParseRange(dates)}
 }
 
 func listValues(points []metrics.TrendPoint) []*float64 {

@@ -47,7 +47,7 @@ func TestPeakHours(t *testing.T) {
 
 	t.Run("an hour without a receipt has 0 sales on a day with receipts", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2027-01-02T13:00", 100, 10)
+		org.addVisitorsAndReceipts("2027-01-02T13:00", 100, 10)
 
 		assert.Equal(t, new(0.0), org.getHourCell(time.Saturday, 14).Sales)
 	})
@@ -69,7 +69,7 @@ func TestPeakHours(t *testing.T) {
 
 	t.Run("conversion leaves out incomplete days", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2027-01-02T13:00", 100, 10)
+		org.addVisitorsAndReceipts("2027-01-02T13:00", 100, 10)
 		org.addReceipts(receipts{Time: "2026-12-26T13:00", Count: 30})
 
 		assert.Equal(t, new(10.0), org.getHourCell(time.Saturday, 13).Conversion)
@@ -78,9 +78,9 @@ func TestPeakHours(t *testing.T) {
 
 	t.Run("only sales are limited to one currency", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2027-01-02T13:00", 100, 10)
+		org.addVisitorsAndReceipts("2027-01-02T13:00", 100, 10)
 		org.addStore("Asia/Tokyo", "JPY")
-		org.addTrade("2027-01-02T13:00", 300, 70)
+		org.addVisitorsAndReceipts("2027-01-02T13:00", 300, 70)
 
 		expected := metrics.HourCell{Weekday: time.Saturday, Hour: 13, IsOpen: true, Traffic: new(200.0), Sales: new(100.0), Conversion: new(20.0)}
 		assert.Equal(t, expected, org.getHourCell(time.Saturday, 13))
@@ -88,7 +88,7 @@ func TestPeakHours(t *testing.T) {
 
 	t.Run("daily totals give no spike at midnight", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2027-01-02T00:00", 900, 90)
+		org.addVisitorsAndReceipts("2027-01-02T00:00", 900, 90)
 
 		report := org.getPeakHours()
 
@@ -98,8 +98,8 @@ func TestPeakHours(t *testing.T) {
 
 	t.Run("a loss is visitors × conversion gap × basket", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2027-01-02T10:00", 100, 30)
-		org.addTrade("2027-01-02T13:00", 300, 30)
+		org.addVisitorsAndReceipts("2027-01-02T10:00", 100, 30)
+		org.addVisitorsAndReceipts("2027-01-02T13:00", 300, 30)
 
 		hours := org.getPeakHours().LostSales.Hours
 
@@ -109,9 +109,9 @@ func TestPeakHours(t *testing.T) {
 
 	t.Run("the five hours that lose most are listed with their total", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2027-01-02T09:00", 100, 49)
+		org.addVisitorsAndReceipts("2027-01-02T09:00", 100, 49)
 		for receiptCount := 1; receiptCount <= 6; receiptCount++ {
-			org.addTrade(fmt.Sprintf("2027-01-02T%d:00", 20-receiptCount), 100, receiptCount)
+			org.addVisitorsAndReceipts(fmt.Sprintf("2027-01-02T%d:00", 20-receiptCount), 100, receiptCount)
 		}
 
 		lostSales := org.getPeakHours().LostSales

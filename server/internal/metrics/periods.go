@@ -40,7 +40,7 @@ func (p periods) findCutoffs(store retailstore.Store, last rollup.LastRecords) *
 }
 
 func (p periods) findPriorCutoff(store retailstore.Store, lastRecordAt time.Time) calendar.LocalTime {
-	cutoff := FindCutoff(store.TimeZone, lastRecordAt, p.now)
+	cutoff := findCutoff(store.TimeZone, lastRecordAt, p.now)
 	priorDate, isClamped := p.shift.MoveDate(cutoff.Date)
 	// By 30 March, all of February has passed. A period that starts on 29 February keeps its time.
 	if isClamped && cutoff.Date > p.current.From {

@@ -9,6 +9,7 @@ import (
 
 	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/figure"
+	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/metrics"
 	"floorsight/server/internal/testenv"
 )
@@ -73,7 +74,7 @@ func TestLikeForLike(t *testing.T) {
 		org := newOrganisation(t, db)
 		org.addDailyVisitor("2024-03-03/2024-03-20")
 
-		expected := &metrics.Exclusion{IsPriorPeriod: true, OpenDayCount: 10, DataDayCount: 8, FirstDataDate: new(parseDate("2024-03-03"))}
+		expected := &metrics.Exclusion{IsPriorPeriod: true, OpenDayCount: 10, DataDayCount: 8, FirstDataDate: new(fixture.ParseDate("2024-03-03"))}
 		assert.Equal(t, expected, org.getRanking(tenDays, true).ExcludedItems[0].Exclusion)
 	})
 

@@ -95,7 +95,8 @@ func isFeedSilent(store retailstore.Store, lastRecordAt time.Time, isLive bool, 
 		return false
 	}
 	period, isOpen := store.FindOpeningPeriodAt(now)
-	return isOpen && now.Sub(period.Start) > silenceTimeout && (isLive || lastRecordAt.After(period.Start))
+	_, wasOpen := store.FindOpeningPeriodAt(now.Add(-silenceTimeout))
+	return isOpen && wasOpen && (isLive || lastRecordAt.After(period.Start))
 }
 
 // findPushedTraffic reports which stores received their newest traffic record from the ingest API.

@@ -65,4 +65,17 @@ func TestStoreStatus(t *testing.T) {
 
 		assert.True(t, org.getDashboard(today).Status.IsPOSSilent)
 	})
+
+	t.Run("the feed of a store that never closes stays silent after midnight", func(t *testing.T) {
+		org := newOrganisation(t, db)
+		for index := range org.store.OpeningHours {
+			org.store.OpeningHours[index].Open, org.store.OpeningHours[index].Close = "00:00", "00:00"
+		}
+		require.NoError(t, db.Save(&org.store).Error)
+		org.addTraffic(traffic{Time: "2027-01-08T13:00", Visitors: 5})
+		require.NoError(t, db.Exec("UPDATE traffic_records SET source = 'api' WHERE store_id = ?", org.store.ID).Error)
+		org.setTime(today + "T00:30:00+01:00")
+
+		assert.True(t, org.getDashboard(today).Status.IsTrafficSilent)
+	})
 }

@@ -9,6 +9,7 @@ import (
 
 	"floorsight/server/internal/calendar"
 	"floorsight/server/internal/figure"
+	"floorsight/server/internal/fixture"
 	"floorsight/server/internal/metrics"
 	"floorsight/server/internal/testenv"
 )
@@ -30,7 +31,7 @@ func TestTrendTotals(t *testing.T) {
 
 	t.Run("a store without a counter is left out of conversion", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2024-03-01T10:00", 1000, 100)
+		org.addVisitorsAndReceipts("2024-03-01T10:00", 1000, 100)
 		org.addStore("Europe/Berlin", "EUR")
 		org.addReceipts(receipts{Time: "2024-03-01T10:00", Count: 300})
 
@@ -42,8 +43,8 @@ func TestTrendTotals(t *testing.T) {
 
 	t.Run("conversion is a ratio of sums", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2024-03-01T10:00", 100, 10)
-		org.addTrade("2024-03-02T10:00", 900, 450)
+		org.addVisitorsAndReceipts("2024-03-01T10:00", 100, 10)
+		org.addVisitorsAndReceipts("2024-03-02T10:00", 900, 450)
 
 		assert.Equal(t, new(46.0), org.getDailyTrend("2024-03-01/2024-03-02").Totals.Conversion)
 	})
@@ -60,7 +61,7 @@ func TestTrendTotals(t *testing.T) {
 
 	t.Run("the left-out days are listed newest first, without idle days", func(t *testing.T) {
 		org := newOrganisation(t, db)
-		org.addTrade("2024-03-01T10:00", 0, 5)
+		org.addVisitorsAndReceipts("2024-03-01T10:00", 0, 5)
 		org.addVisitors(map[string]int{"2024-03-02T10:00": 80, "2024-03-03T10:00": 0})
 
 		days, totalCount, err := org.service.ListIncompleteDays(t.Context(), org.scope, newFilter("2024-03-01/2024-03-31"))
@@ -68,8 +69,8 @@ func TestTrendTotals(t *testing.T) {
 		require.NoError(t, err)
 		assert.Equal(t, 2, totalCount)
 		assert.Equal(t, []metrics.IncompleteDay{
-			{StoreID: org.store.ID, StoreName: org.store.Name, Date: parseDate("2024-03-02"), HasVisitors: true},
-			{StoreID: org.store.ID, StoreName: org.store.Name, Date: parseDate("2024-03-01")},
+			{StoreID: org.store.ID, StoreName: org.store.Name, Date: fixture.ParseDate("2024-03-02"), HasVisitors: true},
+			{StoreID: org.store.ID, StoreName: org.store.Name, Date: fixture.ParseDate("2024-03-01")},
 		}, days)
 	})
 }
@@ -110,8 +111,8 @@ func TestTrendCurrencies(t *testing.T) {
 func TestTrendPoints(t *testing.T) {
 	t.Parallel()
 	org := newOrganisation(t, testenv.NewDatabase(t))
-	org.addTrade("2024-02-29T10:00", 200, 20)
-	org.addTrade("2024-03-29T10:00", 250, 30)
+	org.addVisitorsAndReceipts("2024-02-29T10:00", 200, 20)
+	org.addVisitorsAndReceipts("2024-03-29T10:00", 250, 30)
 	org.addVisitors(map[string]int{"2024-03-30T10:00": 0, "2024-03-31T22:30:00Z": 7})
 	const march = "2024-03-01/2024-03-31"
 

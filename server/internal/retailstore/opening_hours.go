@@ -13,9 +13,9 @@ type OpeningPeriod struct {
 	End   time.Time
 }
 
-// FindOpeningMinutes returns a weekday's opening hours in wall-clock minutes after its 00:00.
+// findOpeningMinutes returns a weekday's opening hours in wall-clock minutes after its 00:00.
 // closeMinute exceeds a day when the store closes after midnight.
-func (s Store) FindOpeningMinutes(weekday time.Weekday) (openMinute, closeMinute int, isOpen bool) {
+func (s Store) findOpeningMinutes(weekday time.Weekday) (openMinute, closeMinute int, isOpen bool) {
 	index := slices.IndexFunc(s.OpeningHours, func(hours OpeningHours) bool { return hours.Weekday == weekday })
 	if index < 0 {
 		return 0, 0, false
@@ -37,7 +37,7 @@ func (s Store) IsOpenOn(date calendar.Date) bool {
 func (s Store) GetOpenHours(weekday time.Weekday) (openHours [calendar.HoursPerDay]bool) {
 	for daysSinceOpening := range 2 {
 		openingWeekday := (weekday - time.Weekday(daysSinceOpening) + calendar.DaysPerWeek) % calendar.DaysPerWeek
-		openMinute, closeMinute, _ := s.FindOpeningMinutes(openingWeekday)
+		openMinute, closeMinute, _ := s.findOpeningMinutes(openingWeekday)
 		for hour := range openHours {
 			startMinute := daysSinceOpening*calendar.MinutesPerDay + hour*calendar.MinutesPerHour
 			if startMinute < closeMinute && startMinute+calendar.MinutesPerHour > openMinute {
@@ -50,7 +50,7 @@ func (s Store) GetOpenHours(weekday time.Weekday) (openHours [calendar.HoursPerD
 
 // FindOpeningPeriod returns the opening period that starts on date.
 func (s Store) FindOpeningPeriod(date calendar.Date) (period OpeningPeriod, isOpen bool) {
-	openMinute, closeMinute, isOpen := s.FindOpeningMinutes(date.Weekday())
+	openMinute, closeMinute, isOpen := s.findOpeningMinutes(date.Weekday())
 	if !isOpen {
 		return OpeningPeriod{}, false
 	}
