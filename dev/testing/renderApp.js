@@ -8,6 +8,7 @@ import { createFakeServices } from './createFakeServices';
 import { validateResponses } from './validateResponses';
 
 export const TABLET = { width: 1280, height: 800 };
+export const PORTRAIT_TABLET = { width: 800, height: 1280 };
 export const PHONE = { width: 390, height: 844 };
 /** A Saturday, 15:40 in Europe/Berlin. */
 export const NOW = '2027-01-09T14:40:00Z';
@@ -15,6 +16,10 @@ export const TODAY = '2027-01-09';
 
 /** Each round lets React commit, which can start the next request. */
 const FLUSH_ROUND_COUNT = 4;
+
+function setWindowSize(windowSize) {
+  Dimensions.set({ window: { scale: 2, fontScale: 1, ...windowSize } });
+}
 
 /** Advances the fake clock until the pending requests and renders have finished. */
 export async function flushUpdates(elapsedMs = 100) {
@@ -42,7 +47,7 @@ export async function renderApp({
   ...entities
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
-  Dimensions.set({ window: { ...windowSize, scale: 2, fontScale: 1 } });
+  setWindowSize(windowSize);
   NetInfo.addEventListener.mockImplementation(listener => {
     listener({ isConnected: !isOffline });
     return () => {};
@@ -65,6 +70,11 @@ export async function renderApp({
 export async function setOffline(isOffline) {
   const [listener] = NetInfo.addEventListener.mock.lastCall;
   act(() => listener({ isConnected: !isOffline }));
+  await flushUpdates();
+}
+
+export async function resizeWindow(windowSize) {
+  act(() => setWindowSize(windowSize));
   await flushUpdates();
 }
 

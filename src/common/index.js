@@ -44,6 +44,7 @@ export { default as LiveBadge } from './LiveBadge/LiveBadge';
 export { default as Note } from './Note/Note';
 export { default as OfflineNote } from './OfflineBanner/OfflineNote';
 export { default as OptionDialog } from './OptionDialog/OptionDialog';
+export { default as OverlayHost } from './Overlay/OverlayHost';
 export { default as HeaderButton } from './Page/HeaderButton';
 export { default as Page } from './Page/Page';
 export { default as Toolbar } from './Page/Toolbar';

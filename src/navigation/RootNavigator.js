@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
+import { OverlayHost } from '@/common';
 import {
   selectAccessKey,
   selectIsSessionRestored,
@@ -34,7 +35,9 @@ export default function RootNavigator() {
       documentTitle={documentTitle}
     >
       <StatusBar barStyle="dark-content" />
-      {accessKey ? <TabNavigator /> : <SignedOutNavigator />}
+      <OverlayHost>
+        {accessKey ? <TabNavigator /> : <SignedOutNavigator />}
+      </OverlayHost>
     </NavigationContainer>
   );
 }

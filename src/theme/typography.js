@@ -5,6 +5,8 @@ export const fontFamilies = {
   semiBold: 'Poppins-SemiBold',
 };
 
+export const MAX_FONT_SCALE = 2;
+
 const { regular, semiBold } = fontFamilies;
 
 export const typography = {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useWindowBreakpoint } from '@/hooks/useBreakpoint';
 import { isRangeTooLong, resolveRange } from '@/utils/dateRanges';
 import { countDays, getStartOf } from '@/utils/dates';
 import Button from '../Button/Button';
@@ -28,7 +28,7 @@ export default function DateRangeDialog({
   onClose,
 }) {
   const { t } = useTranslation();
-  const { isPhone, isWide, pagePadding } = useBreakpoint();
+  const { isPhone, isWide, pagePadding } = useWindowBreakpoint();
   const [draft, setDraft] = useState(value);
   const range = resolveRange(draft, today);
   const [lastVisibleMonth, setLastVisibleMonth] = useState(

@@ -94,6 +94,7 @@ export default function DetailPanel({
   ) : (
     <Overlay
       label={title}
+      locksLayout={false}
       placement={isPhone ? 'bottom' : 'right'}
       width={width}
       onClose={onClose}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useWindowBreakpoint } from '@/hooks/useBreakpoint';
 import { IconButton } from '../Button/Button';
 import Overlay from '../Overlay/Overlay';
 import { Row } from '../Stack/Stack';
@@ -9,8 +9,7 @@ import styles from './styles';
 
 /**
  * A centred dialog, or a bottom sheet on a phone; open while mounted. `isFlush` leaves the
- * body's padding and scrolling to `children`. Render a dialog that opens over another among
- * that one's children, since iOS presents only nested modals together.
+ * body's padding and scrolling to `children`.
  */
 export default function Dialog({
   title,
@@ -21,7 +20,7 @@ export default function Dialog({
   children,
 }) {
   const { t } = useTranslation();
-  const { isPhone, pagePadding } = useBreakpoint();
+  const { isPhone, pagePadding } = useWindowBreakpoint();
   const padding = { paddingHorizontal: pagePadding };
 
   return (

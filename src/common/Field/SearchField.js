@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { colors } from '@/theme';
+import { colors, MAX_FONT_SCALE } from '@/theme';
 import { IconButton } from '../Button/Button';
 import Icon from '../Icon/Icon';
 import styles from './styles';
@@ -15,7 +15,7 @@ export default function SearchField({ label, value, onChange, style }) {
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         returnKeyType="search"

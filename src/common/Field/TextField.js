@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { colors } from '@/theme';
+import { colors, MAX_FONT_SCALE } from '@/theme';
 import { IconButton } from '../Button/Button';
 import Icon from '../Icon/Icon';
 import Field from './Field';
@@ -54,7 +54,7 @@ export default function TextField({
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           secureTextEntry={isPassword && !isRevealed}
           {...PROPS_BY_TYPE[type]}

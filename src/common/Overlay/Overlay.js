@@ -1,71 +1,42 @@
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '@/theme';
-import ToastHost from '../Toast/ToastHost';
-import styles from './styles';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { OverlayHostContext } from './OverlayHost';
+import OverlaySurface from './OverlaySurface';
 
-/** A modal surface over a scrim, open while mounted. `placement` is `center`, `bottom` or `right`. */
+/**
+ * Shows an `OverlaySurface`, whose props it takes, in the `OverlayHost` while mounted. With
+ * `locksLayout` false, the screen underneath follows a change of the window's size class.
+ */
 export default function Overlay({
   label,
-  placement,
-  width,
-  onClose,
-  children,
+  locksLayout = true,
+  ...surfaceProps
 }) {
-  const { top, right, bottom } = useSafeAreaInsets();
-  const insetStyle = {
-    center: {
-      width,
-      marginTop: top + spacing.xxl,
-      marginBottom: bottom + spacing.xxl,
-    },
-    bottom: { marginTop: top + spacing.xxl, paddingBottom: bottom },
-    right: {
-      width,
-      paddingTop: top,
-      paddingRight: right,
-      paddingBottom: bottom,
-    },
-  }[placement];
+  const id = useId();
+  const { setLayer, removeLayer } = useContext(OverlayHostContext);
+  const navigation = useContext(NavigationContext);
+  const [initialWidth] = useState(useBreakpoint().width);
 
-  return (
-    // No animation: iOS refuses to present a modal while another is still animating out.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={styles[`${placement}Frame`]}
-        >
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPress={onClose}
-          />
-          <View
-            style={[styles.surface, styles[`${placement}Surface`], insetStyle]}
-            onAccessibilityEscape={onClose}
-          >
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-        <ToastHost />
-      </GestureHandlerRootView>
-    </Modal>
-  );
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => removeLayer(id);
+  }, [id, removeLayer]);
+
+  useLayoutEffect(() => {
+    setLayer({
+      id,
+      label,
+      lockedWidth: locksLayout && initialWidth,
+      onClose: surfaceProps.onClose,
+      element: (
+        <NavigationContext value={navigation}>
+          <OverlaySurface {...surfaceProps} />
+        </NavigationContext>
+      ),
+    });
+  });
+
+  return null;
 }

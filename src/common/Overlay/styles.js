@@ -1,5 +1,21 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, shadows, spacing } from '@/theme';
+import { colors, radii, shadows } from '@/theme';
+
+function createEntrance(from) {
+  return {
+    animationName: { from },
+    animationDuration: '200ms',
+    animationTimingFunction: 'ease-out',
+  };
+}
+
+/** Each ends on the view's own style, so nothing depends on the animation's running. */
+export const entranceStyles = {
+  scrim: createEntrance({ opacity: 0 }),
+  center: createEntrance({ transform: [{ translateY: 16 }] }),
+  bottom: createEntrance({ transform: [{ translateY: 96 }] }),
+  right: createEntrance({ transform: [{ translateX: 96 }] }),
+};
 
 export default StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
@@ -7,7 +23,6 @@ export default StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
   },
   bottomFrame: { flex: 1, justifyContent: 'flex-end' },
   rightFrame: { flex: 1, alignItems: 'flex-end' },

@@ -1,7 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { colors, fontFamilies, typography } from '@/theme';
-
-const MAX_FONT_SCALE = 2;
+import { colors, fontFamilies, MAX_FONT_SCALE, typography } from '@/theme';
 
 /** `variant`, `color` and `weight` are keys of `typography`, `colors` and `fontFamilies`. */
 export default function Text({

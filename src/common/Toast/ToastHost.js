@@ -16,7 +16,7 @@ function CoveredToastDismissal() {
   return null;
 }
 
-/** Shows toasts. A native modal covers the root's host, so each modal mounts its own. */
+/** Shows toasts. A native modal covers the root's host, so `OverlayHost` mounts a second one. */
 export default function ToastHost() {
   const { top } = useSafeAreaInsets();
   useEffect(() => restoreToast, []);

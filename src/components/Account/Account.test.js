@@ -1,12 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { ApiError, createResponseError } from '@/api/ApiError';
 import { buildMember, PASSWORD } from '../../../dev/fakeOperations/accounts';
 import { buildStore } from '../../../dev/fakeOperations/stores';
 import {
   fillField,
+  PORTRAIT_TABLET,
   pressControl,
   renderApp,
+  resizeWindow,
   setOffline,
 } from '../../../dev/testing/renderApp';
 import { version } from '../../../package.json';
@@ -169,11 +170,7 @@ test('rotating the tablet keeps an open form', async () => {
   await pressControl('Change password');
   await fillField('Current password', PASSWORD);
 
-  act(() =>
-    Dimensions.set({
-      window: { ...Dimensions.get('window'), width: 800, height: 1280 },
-    }),
-  );
+  await resizeWindow(PORTRAIT_TABLET);
 
   expect(screen.getByDisplayValue(PASSWORD)).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export default function EventEffectPanel({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone, isWide } = useBreakpoint();
+  const { isPhone } = useBreakpoint();
   const formDialog = useDisclosure();
   const [currency, setCurrency] = useState();
   const query = useGetEventEffectQuery(
@@ -51,44 +51,39 @@ export default function EventEffectPanel({
   const actions = event.canEdit && (
     <EventActions event={event} onEdit={openForm} onDelete={onClose} />
   );
-  const panel = (
-    <DetailPanel
-      isModal={isModal}
-      width={sizes.wideDetailPanel}
-      title={event.name}
-      subtitle={
-        event.start && `${formatPeriod(event, format)} · ${storesLabel}`
-      }
-      badge={
-        event.type && (
-          <Badge
-            label={t(`events.types.${event.type}`)}
-            tone={EVENT_APPEARANCES[event.type].tone}
-          />
-        )
-      }
-      actions={!isPhone && actions}
-      onClose={onClose}
-    >
-      <QueryView isBare query={query}>
-        {report => (
-          <EffectReport
-            report={report}
-            hasRefreshFailed={query.isError}
-            onCurrencyChange={setCurrency}
-          />
-        )}
-      </QueryView>
-      {isPhone && actions}
-    </DetailPanel>
-  );
 
-  // The form is outside the panel, whose content is mounted anew when a tablet is rotated. It
-  // replaces a modal panel, because iOS does not present sibling modals together.
-  const isPanelReplaced = formDialog.isOpen && (isModal || !isWide);
   return (
     <>
-      {!isPanelReplaced && panel}
+      <DetailPanel
+        isModal={isModal}
+        width={sizes.wideDetailPanel}
+        title={event.name}
+        subtitle={
+          event.start && `${formatPeriod(event, format)} · ${storesLabel}`
+        }
+        badge={
+          event.type && (
+            <Badge
+              label={t(`events.types.${event.type}`)}
+              tone={EVENT_APPEARANCES[event.type].tone}
+            />
+          )
+        }
+        actions={!isPhone && actions}
+        onClose={onClose}
+      >
+        <QueryView isBare query={query}>
+          {report => (
+            <EffectReport
+              report={report}
+              hasRefreshFailed={query.isError}
+              onCurrencyChange={setCurrency}
+            />
+          )}
+        </QueryView>
+        {isPhone && actions}
+      </DetailPanel>
+
       {formDialog.isOpen && (
         <EventFormDialog event={event} onClose={formDialog.close} />
       )}

@@ -1,12 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../dev/fakeOperations/events';
 import { buildStore } from '../../../dev/fakeOperations/stores';
 import {
   fillField,
   pickDateTime,
+  PORTRAIT_TABLET,
   pressControl,
   renderApp,
+  resizeWindow,
 } from '../../../dev/testing/renderApp';
 
 const tokyoStore = buildStore({
@@ -102,11 +103,7 @@ test('rotating a tablet keeps what was typed', async () => {
   await pressControl('Edit');
   await fillField('Event name', 'Autumn Sale');
 
-  act(() =>
-    Dimensions.set({
-      window: { width: 800, height: 1280, scale: 2, fontScale: 1 },
-    }),
-  );
+  await resizeWindow(PORTRAIT_TABLET);
 
   expect(screen.getByLabelText('Event name')).toHaveDisplayValue('Autumn Sale');
 });

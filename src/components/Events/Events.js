@@ -53,7 +53,7 @@ export default function Events() {
   const selectedEvent =
     events.find(event => event.id === selectedId) ??
     (isWide ? defaultEvent : undefined);
-  const hasPanel = selectedEvent && isFocused && (isWide || !formDialog.isOpen);
+  const hasPanel = selectedEvent && isFocused;
 
   const addButtonProps = {
     requiresNetwork: true,
