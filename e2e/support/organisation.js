@@ -14,7 +14,7 @@ const DEFAULT_STORE = {
 };
 
 /** Creates an empty organisation, and returns its admin's credentials, session and HTTP client. */
-async function createOrganisation(apiUrl) {
+async function createOrganisation(apiUrl, name = 'Test Shop') {
   const hostname = `shop-${crypto.randomBytes(6).toString('hex')}`;
   const credentials = {
     hostname,
@@ -23,7 +23,7 @@ async function createOrganisation(apiUrl) {
   };
   const session = await createHttpClient(apiUrl).post('/orgs', {
     ...credentials,
-    name: 'Test Shop',
+    name,
   });
   const api = createHttpClient(apiUrl, session.token);
 

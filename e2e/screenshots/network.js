@@ -1,0 +1,55 @@
+const { setTimeout: sleep } = require('node:timers/promises');
+
+const QUIET_PERIOD_MS = 200;
+
+/** Observes and controls the API requests of `page`. */
+async function controlNetwork(page, apiUrl) {
+  const pendingRequests = new Set();
+  const stalledRoutes = [];
+  let condition = 'online';
+
+  page.on('requestfinished', request => pendingRequests.delete(request));
+  page.on('requestfailed', request => pendingRequests.delete(request));
+  // A reload drops the previous document's requests without either event.
+  page.on('framenavigated', () => pendingRequests.clear());
+
+  function handleRoute(route) {
+    if (condition === 'stalled') {
+      stalledRoutes.push(route);
+      return Promise.resolve();
+    }
+    pendingRequests.add(route.request());
+    return condition === 'failing'
+      ? route.fulfill({
+          status: 500,
+          json: { code: 'internalError', message: 'simulated failure' },
+        })
+      : route.continue();
+  }
+  await page.route(`${apiUrl}/**`, handleRoute);
+
+  return {
+    /** `newCondition` is `online`, `offline`, `stalled` or `failing`. */
+    async setCondition(newCondition) {
+      condition = newCondition;
+      await page.context().setOffline(condition === 'offline');
+      await Promise.all(stalledRoutes.splice(0).map(handleRoute));
+    },
+    /** Resolves once the page has rendered and no request is pending, stalled ones aside. */
+    async waitUntilIdle() {
+      let wasBusy;
+      do {
+        wasBusy = pendingRequests.size > 0;
+        await sleep(QUIET_PERIOD_MS);
+        await page.evaluate(
+          () =>
+            new Promise(resolve =>
+              requestIdleCallback(() => resolve(), { timeout: 2000 }),
+            ),
+        );
+      } while (wasBusy || pendingRequests.size > 0);
+    },
+  };
+}
+
+module.exports = { controlNetwork };
