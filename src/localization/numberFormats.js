@@ -54,8 +54,9 @@ export function createNumberFormats(locale, t) {
       );
       const scaledValue = value / (unit?.divisor ?? 1);
       const text = formatDecimal(scaledValue, { currency, maxDigitCount: 1 });
-      const digits = formatDecimal(Math.abs(scaledValue), { maxDigitCount: 1 });
-      return unit ? text.replace(digits, t(unit.key, { value: digits })) : text;
+      return unit
+        ? text.replace(/\d(.*\d)?/, digits => t(unit.key, { value: digits }))
+        : text;
     },
     /** "0.5 MB" or "182 MB". */
     fileSize: byteCount =>

@@ -85,17 +85,17 @@ var translations = map[string]translation{
 	"es": {
 		Hostname: "Nombre de host de la suscripción",
 		Email:    "Correo electrónico",
-		Code:     "Tu código",
+		Code:     "Su código",
 		Contents: map[Purpose]purposeContent{
 			Invitation: {
-				Subject:     "Te han invitado a %s en Floorsight",
-				Instruction: "Abre la aplicación Floorsight, elige «Canjear invitación» e introduce estos datos.",
-				Validity:    "El código es de un solo uso y caduca a los 7 días. Si no esperabas esta invitación, puedes ignorarla.",
+				Subject:     "Su invitación a %s en Floorsight",
+				Instruction: "Abra la aplicación Floorsight, elija «Canjear invitación» e introduzca estos datos.",
+				Validity:    "El código es de un solo uso y caduca a los 7 días. Si no esperaba esta invitación, puede ignorarla.",
 			},
 			PasswordReset: {
-				Subject:     "Restablece tu contraseña de Floorsight para %s",
-				Instruction: "Introduce este código en «Olvidé mi contraseña» en la aplicación Floorsight y elige una contraseña nueva.",
-				Validity:    "El código es de un solo uso y caduca en una hora. Si no lo has solicitado, ignora este correo; tu contraseña no cambiará.",
+				Subject:     "Restablezca su contraseña de Floorsight para %s",
+				Instruction: "Introduzca este código en «Olvidé mi contraseña» en la aplicación Floorsight y elija una contraseña nueva.",
+				Validity:    "El código es de un solo uso y caduca en una hora. Si no lo ha solicitado, ignore este correo; su contraseña no cambiará.",
 			},
 		},
 	},
