@@ -27,6 +27,7 @@ function measureScrollRange() {
 /** Loads the app with an empty offline cache. */
 async function restartApp({ page, network, dataset }, { isSignedOut }) {
   if (page.url() !== 'about:blank') {
+    await network.waitUntilIdle();
     await page.evaluate(() => localStorage.clear());
   }
   await (isSignedOut ? page.goto('/') : openSignedIn(page, dataset.session));
@@ -34,36 +35,31 @@ async function restartApp({ page, network, dataset }, { isSignedOut }) {
   await network.waitUntilIdle();
 }
 
-/** Opens `screen`. Reloading is slow, so it continues from `previousScreen` where it can. */
-async function openScreen(run, screen, previousScreen) {
+/**
+ * Opens `screen` from `currentScreen` if that is its parent, and otherwise after a restart, since
+ * every screen that stays mounted slows down resizing.
+ */
+async function openScreen(run, screen, currentScreen) {
   const { app, network, dataset, scenario } = run;
-  const screenPath = getScreenPath(screen);
-  const previousPath = previousScreen ? getScreenPath(previousScreen) : [];
-  const currentScreen = previousPath.findLast(({ isDialog }) => !isDialog);
-  const isOnParent =
-    Boolean(screen.parent) && currentScreen?.name === screen.parent;
-  // A screen that opened under a network fault keeps its error, so it cannot lead to others.
-  const canContinue = isOnParent
-    ? !scenario.openingNetwork
-    : currentScreen &&
-      !currentScreen.needsRestart &&
-      !currentScreen.isSignedOut;
-  const openingNetwork = scenario.openingNetwork ?? 'online';
+  const { openingNetwork, loadedNetwork = openingNetwork } = scenario;
+  const isOnLoadedParent =
+    currentScreen &&
+    currentScreen.name === screen.parent &&
+    openingNetwork === 'online';
 
-  await network.setCondition(screen.isInitial ? openingNetwork : 'online');
-  await network.waitUntilIdle();
-  if (!canContinue) {
+  if (!isOnLoadedParent) {
+    const screenPath = getScreenPath(screen);
+    await network.setCondition(screen.isInitial ? openingNetwork : 'online');
     await restartApp(run, screenPath[0]);
-  }
-  const ancestors = isOnParent && canContinue ? [] : screenPath.slice(0, -1);
-  for (const ancestor of ancestors) {
-    await ancestor.open(app, dataset);
-    await network.waitUntilIdle();
+    for (const ancestor of screenPath.slice(0, -1)) {
+      await ancestor.open(app, dataset);
+      await network.waitUntilIdle();
+    }
   }
   await network.setCondition(openingNetwork);
   await screen.open(app, dataset);
   await network.waitUntilIdle();
-  await network.setCondition(scenario.loadedNetwork ?? openingNetwork);
+  await network.setCondition(loadedNetwork);
 }
 
 async function resizePage({ page, network }, viewport) {
@@ -73,9 +69,15 @@ async function resizePage({ page, network }, viewport) {
 
 /** Saves a picture per size and, if the phone's content scrolls, one of its full height. */
 async function saveScreenshots(run, screen) {
-  const { page, scenario } = run;
+  const { page, app, network, dataset, scenario } = run;
+  const needsDialog = await app.hasDialog();
   async function saveScreenshot(sizeName, viewport) {
     await resizePage(run, viewport);
+    // A layout that moves a control to another parent closes the control's dialog.
+    if (needsDialog && !(await app.hasDialog())) {
+      await screen.open(app, dataset);
+      await network.waitUntilIdle();
+    }
     await page.screenshot({
       path: path.join(
         OUTPUT_DIRECTORY,
@@ -118,19 +120,21 @@ async function captureScenario(
   const run = { page, app, network, dataset, scenario };
 
   const problems = [];
-  let previousScreen = null;
+  let currentScreen = null;
   for (const screen of screens) {
     const label = `${scenario.name}/${screen.name}`;
     console.log(label);
     try {
       await resizePage(run, VIEWPORTS.tablet);
-      await openScreen(run, screen, previousScreen);
+      await openScreen(run, screen, currentScreen);
       await saveScreenshots(run, screen);
       await app.closeDialog();
-      previousScreen = screen;
+      currentScreen = getScreenPath(screen).findLast(
+        ({ isDialog }) => !isDialog,
+      );
     } catch (error) {
       problems.push(`${label}: ${error.message}`);
-      previousScreen = null;
+      currentScreen = null;
     }
     problems.push(
       ...consoleProblems.splice(0).map(text => `${label}: ${text}`),

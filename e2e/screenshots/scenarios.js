@@ -46,6 +46,7 @@ const SCENARIOS = [
 ].map(scenario => ({
   seedDataset: datasets.seedDemo,
   locale: 'en-GB',
+  openingNetwork: 'online',
   sizeNames: ['tablet', 'portrait', 'phone'],
   includesScreen: () => true,
   ...scenario,
