@@ -49,6 +49,15 @@ test.each(['ios', 'android'])(
   },
 );
 
+test('the device entry point lays out by the flexbox standard', async () => {
+  jest.useFakeTimers();
+
+  render(<Root />);
+  await flushUpdates();
+
+  expect(screen.root).toHaveProp('mode', 'strict');
+});
+
 test.each([
   ['preview', createBrowserServices],
   ['Jest', createFakeServices],

@@ -3,7 +3,7 @@ import { colors, spacing } from '@/theme';
 
 export default StyleSheet.create({
   body: { flexGrow: 1, justifyContent: 'space-between' },
-  rule: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  rule: { flexGrow: 1, flexBasis: 260, maxWidth: '100%' },
   barLabel: { flex: 3 },
   barCell: { flex: 6 },
   barValue: { flex: 2.2 },

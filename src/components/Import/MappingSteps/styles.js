@@ -36,7 +36,7 @@ export default StyleSheet.create({
   },
   question: { backgroundColor: colors.warningTint },
   shrinking: { flexShrink: 1 },
-  formatBar: { flexGrow: 1, flexShrink: 1, flexBasis: 560 },
+  formatBar: { flexGrow: 1, flexBasis: 560, maxWidth: '100%' },
   formatSelect: { width: 230 },
   reading: { flex: 1 },
   phoneReading: { width: '100%' },
