@@ -123,7 +123,7 @@ export function createApiClient(baseURL) {
      * @returns {Promise<Schemas['ImportJob']>}
      */
     createImport: ({ json, idempotencyKey }) =>
-      http.postSerialized('/imports', json, idempotencyKey),
+      http.postSerialized('/imports', json, { idempotencyKey, isUpload: true }),
     /** @returns {Promise<{traffic: Schemas['RecordSummary'], pos: Schemas['RecordSummary']}>} */
     getRecordSummary: ({ id, ...query }) =>
       http.get(`/stores/${id}/records`, query),

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { createHttpClient } from './httpClient';
+import { createHttpClient, STALL_TIMEOUT_MS } from './httpClient';
 
 const http = createHttpClient('https://api.test', () => ({}));
 const adapter = jest.fn();
@@ -15,7 +15,7 @@ test('an array parameter is comma-separated and a null one is left out', async (
   );
 });
 
-test('a request times out after 15 s', async () => {
+function stallRequests() {
   jest.useFakeTimers();
   adapter.mockImplementation(
     ({ signal }) =>
@@ -23,9 +23,40 @@ test('a request times out after 15 s', async () => {
         signal.addEventListener('abort', reject),
       ),
   );
+}
+
+function startUpload() {
+  return http
+    .postSerialized('/imports', '{}', { isUpload: true })
+    .catch(error => error);
+}
+
+test('a request times out after 15 s', async () => {
+  stallRequests();
 
   const pendingError = http.get('/stores').catch(error => error);
   await jest.advanceTimersByTimeAsync(15000);
+
+  expect(await pendingError).toMatchObject({ code: 'timeout' });
+});
+
+test('an upload that makes progress does not time out', async () => {
+  stallRequests();
+  startUpload();
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS - 1);
+  const [{ onUploadProgress, signal }] = adapter.mock.lastCall;
+
+  onUploadProgress();
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS - 1);
+
+  expect(signal.aborted).toBe(false);
+});
+
+test('a stalled upload times out', async () => {
+  stallRequests();
+
+  const pendingError = startUpload();
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
 
   expect(await pendingError).toMatchObject({ code: 'timeout' });
 });

@@ -1,5 +1,6 @@
 import debounce from 'lodash/debounce';
 import { ApiError, createResponseError } from '@/api/ApiError';
+import { STALL_TIMEOUT_MS } from '@/api/httpClient';
 import { api } from '../api/api';
 
 export const MAX_FILE_BYTES_BY_KIND = {
@@ -7,8 +8,6 @@ export const MAX_FILE_BYTES_BY_KIND = {
   clip: 500_000_000,
 };
 
-/** An upload may take any time, as long as it makes progress this often. */
-const STALL_TIMEOUT_MS = 45000;
 const ACCESS_STATUSES = [401, 403, 404];
 
 export function isFileTooLarge(kind, file) {
