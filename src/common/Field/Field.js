@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import Note from '../Note/Note';
 import { Column } from '../Stack/Stack';
 import Text from '../Text/Text';
@@ -13,6 +14,9 @@ export default function Field({
   children,
 }) {
   const { t } = useTranslation();
+  const errorText = error && t([error, 'errors.invalidValue']);
+  useAnnouncement(errorText);
+
   return (
     <Column gap={6} style={style}>
       {!isLabelHidden && (
@@ -21,9 +25,7 @@ export default function Field({
         </Text>
       )}
       {children}
-      {error ? (
-        <Note tone="negative">{t([error, 'errors.invalidValue'])}</Note>
-      ) : null}
+      {error ? <Note tone="negative">{errorText}</Note> : null}
       {!error && hint ? (
         <Text variant="caption" color="textMuted">
           {hint}

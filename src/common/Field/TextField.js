@@ -10,8 +10,9 @@ import styles from './styles';
 const VERBATIM_PROPS = { autoCapitalize: 'none', autoCorrect: false };
 const PROPS_BY_TYPE = {
   text: {},
-  identifier: VERBATIM_PROPS,
-  email: { ...VERBATIM_PROPS, inputMode: 'email', autoComplete: 'email' },
+  identifier: { ...VERBATIM_PROPS, autoComplete: 'off' },
+  // Password managers pair a password with the `username` field.
+  email: { ...VERBATIM_PROPS, inputMode: 'email', autoComplete: 'username' },
   password: { ...VERBATIM_PROPS, autoComplete: 'current-password' },
   newPassword: { ...VERBATIM_PROPS, autoComplete: 'new-password' },
 };

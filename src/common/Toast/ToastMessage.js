@@ -1,4 +1,6 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeError } from '@/utils/describeError';
 import { hideToast } from '@/utils/toast';
 import Button from '../Button/Button';
@@ -16,19 +18,23 @@ export default function ToastMessage({
   onRetry,
 }) {
   const { t } = useTranslation();
+  const titleText = title ?? t(titleKey);
+  const errorText = error && describeError(t, error);
+  useAnnouncement(compact([titleText, errorText]).join('. '));
+
   return (
-    <Row role="alert" aria-live="polite" gap="md" style={styles.toast}>
+    <Row role="alert" gap="md" style={styles.toast}>
       <Icon
         name={isSuccess ? 'check-circle' : 'alert-circle'}
         color={isSuccess ? 'onNavyPositive' : 'onNavyNegative'}
       />
       <Column fill>
         <Text weight="semiBold" color="onNavy">
-          {title ?? t(titleKey)}
+          {titleText}
         </Text>
         {error && (
           <Text variant="caption" color="onNavyMuted">
-            {describeError(t, error)}
+            {errorText}
           </Text>
         )}
       </Column>

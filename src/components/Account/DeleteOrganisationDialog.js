@@ -34,7 +34,7 @@ export default function DeleteOrganisationDialog({ onClose }) {
         nextFieldName="currentPassword"
         type="identifier"
         icon="domain"
-        autoComplete="off"
+
         label={t('account.confirmHostname', { hostname })}
       />
     </DeletionDialog>

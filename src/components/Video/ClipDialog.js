@@ -45,6 +45,7 @@ export default function ClipDialog({
         form={form}
         name="camera"
         icon="cctv"
+        returnKeyType="done"
         label={t('video.form.camera')}
         placeholder={t('video.form.cameraExample')}
       />
@@ -86,6 +87,7 @@ export default function ClipDialog({
           name="seconds"
           label={t('video.form.seconds')}
           inputMode="numeric"
+          returnKeyType="done"
           maxLength={2}
           style={styles.fill}
         />

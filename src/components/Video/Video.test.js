@@ -112,7 +112,7 @@ describe('playback', () => {
   test('a screen reader can seek', async () => {
     await openVideo();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

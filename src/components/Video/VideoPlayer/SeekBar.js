@@ -55,7 +55,8 @@ export default function SeekBar({
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          // `role="slider"` sets no trait on iOS, so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={t('video.player.position')}
           aria-valuemin={0}
           aria-valuemax={durationSec}
