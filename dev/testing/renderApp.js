@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import App from '@/App';
 import { createFakeApi } from '../fakeApi';
 import { buildMember, ORGANISATION } from '../fakeOperations/accounts';
@@ -11,7 +11,7 @@ export const TABLET = { width: 1280, height: 800 };
 export const PORTRAIT_TABLET = { width: 800, height: 1280 };
 export const PHONE = { width: 390, height: 844 };
 /** A Saturday, 15:40 in Europe/Berlin. */
-export const NOW = '2027-01-09T14:40:00Z';
+const NOW = '2027-01-09T14:40:00Z';
 export const TODAY = '2027-01-09';
 
 /** Each round lets React commit, which can start the next request. */
@@ -48,6 +48,8 @@ export async function renderApp({
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   setWindowSize(windowSize);
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockClear();
   NetInfo.addEventListener.mockImplementation(listener => {
     listener({ isConnected: !isOffline });
     return () => {};
@@ -70,6 +72,16 @@ export async function renderApp({
 export async function setOffline(isOffline) {
   const [listener] = NetInfo.addEventListener.mock.lastCall;
   act(() => listener({ isConnected: !isOffline }));
+  await flushUpdates();
+}
+
+export async function setAppState(appState) {
+  AppState.currentState = appState;
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(appState),
+    ),
+  );
   await flushUpdates();
 }
 

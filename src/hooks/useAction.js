@@ -19,7 +19,7 @@ export function useAction(perform, { form } = {}) {
   const isLocked = useRef(false);
   const latestRun = useRef(null);
 
-  function reportError(error) {
+  function reportError(error, input) {
     const fieldErrors = Object.entries(error.fields ?? {}).filter(
       ([name]) => form?.getValues(name) !== undefined,
     );
@@ -32,7 +32,7 @@ export function useAction(perform, { form } = {}) {
         key: retryKey,
         titleKey: 'feedback.actionFailed',
         error,
-        retry: () => latestRun.current(),
+        retry: () => latestRun.current(input),
       });
     } else if (error.status !== 401) {
       showErrorToast(t('feedback.actionFailed'), error);
@@ -50,7 +50,7 @@ export function useAction(perform, { form } = {}) {
       await perform(input, idempotencyKey);
       setIdempotencyKey(nanoid());
     } catch (error) {
-      reportError(error);
+      reportError(error, input);
     } finally {
       isLocked.current = false;
       setIsRunning(false);

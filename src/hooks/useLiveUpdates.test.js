@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { createResponseError } from '@/api/ApiError';
 import { buildStore, buildTotals } from '../../dev/fakeOperations/stores';
 import {
   flushUpdates,
   pressControl,
   renderApp,
+  setAppState,
   setOffline,
   TODAY,
 } from '../../dev/testing/renderApp';
@@ -27,21 +27,6 @@ async function renderConnectedApp() {
       receiveMessage({ type: 'storeChanged', storeId }),
   };
 }
-
-async function setAppState(appState) {
-  AppState.currentState = appState;
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
-  );
-  await flushUpdates();
-}
-
-beforeEach(() => {
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
-});
 
 test('"Live" shows only while connected', async () => {
   const { getSocket } = await renderConnectedApp();
@@ -76,6 +61,30 @@ test("during a burst, a dashboard follows its own store's changes", async () => 
   await flushUpdates(800);
 
   expect(screen.getByText('412')).toBeOnTheScreen();
+});
+
+describe('a hidden screen', () => {
+  async function changeWhileHidden() {
+    const app = await renderConnectedApp();
+    await pressControl('Events', 'tab');
+    app.api.listStores.mockClear();
+    await app.announceChange('store-1');
+    return app;
+  }
+
+  test('does not refetch after a change', async () => {
+    const { api } = await changeWhileHidden();
+
+    expect(api.listStores).not.toHaveBeenCalled();
+  });
+
+  test('refetches when it is shown again', async () => {
+    const { api } = await changeWhileHidden();
+
+    await pressControl('Stores', 'tab');
+
+    expect(api.listStores).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a reconnect refreshes what may have been missed', async () => {

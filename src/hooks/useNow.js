@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 const MINUTE_MS = 60000;
 
@@ -12,5 +13,12 @@ export function useNow() {
     );
     return () => clearTimeout(timer);
   }, [now]);
+  // Timers do not advance while the device sleeps.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      setNow(Date.now()),
+    );
+    return () => subscription.remove();
+  }, []);
   return now;
 }

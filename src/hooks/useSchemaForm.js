@@ -5,3 +5,15 @@ import { useForm } from 'react-hook-form';
 export function useSchemaForm(schema, defaultValues) {
   return useForm({ resolver: zodResolver(schema), defaultValues });
 }
+
+/**
+ * Like `useSchemaForm`, for a saved entity that may come from the cache. Fields that the user has
+ * not edited follow `savedValues`, so a save never reverts another member's change to them.
+ */
+export function useEntityForm(schema, savedValues) {
+  return useForm({
+    resolver: zodResolver(schema),
+    values: savedValues,
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
+  });
+}

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useRefetchOnScreenFocus } from '@/hooks/useRefetchOnScreenFocus';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { getVisibleData } from '@/store/api/getVisibleData';
 import OfflineBanner from '../OfflineBanner/OfflineBanner';
@@ -22,9 +23,10 @@ export default function Page({
   children,
   ...headerProps
 }) {
-  const { top, right } = useSafeAreaInsets();
-  const { pagePadding, cardGap } = useBreakpoint();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { isPhone, pagePadding, cardGap } = useBreakpoint();
   const refreshControl = useRefreshControl(query);
+  useRefetchOnScreenFocus(query);
   const contentStyle = {
     gap: cardGap,
     paddingHorizontal: pagePadding,
@@ -34,7 +36,12 @@ export default function Page({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.page, { paddingTop: top, paddingRight: right }]}
+      style={[
+        styles.page,
+        { paddingTop: top, paddingRight: right },
+        // The tab bar covers the other edge. `KeyboardAvoidingView` overrides `paddingBottom`.
+        isPhone ? { paddingLeft: left } : { marginBottom: bottom },
+      ]}
     >
       <Column fill>
         <OfflineBanner

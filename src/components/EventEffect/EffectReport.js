@@ -23,11 +23,7 @@ function StoreNames({ stores }) {
   );
 }
 
-export default function EffectReport({
-  report,
-  hasRefreshFailed,
-  onCurrencyChange,
-}) {
+export default function EffectReport({ report, isStale, onCurrencyChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -72,7 +68,7 @@ export default function EffectReport({
 
   return (
     <>
-      {hasRefreshFailed && (
+      {isStale && (
         <Note isBoxed tone="warning" icon="history">
           {t('offline.staleTitle', { age: format.age(report.fetchedAt, now) })}
         </Note>

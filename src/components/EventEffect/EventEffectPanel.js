@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, DetailPanel, QueryView } from '@/common';
+import { useSelector } from 'react-redux';
+import { Badge, DetailPanel, OfflineNote, QueryView } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useClockPolling } from '@/hooks/useClockPolling';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -8,6 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStoresLabel } from '@/hooks/useStoresLabel';
 import { getVisibleData } from '@/store/api/getVisibleData';
 import { useGetEventEffectQuery } from '@/store/events/eventsApi';
+import { selectIsOffline } from '@/store/network/networkSlice';
 import { sizes } from '@/theme';
 import { getLocalDate } from '@/utils/dates';
 import { EVENT_APPEARANCES } from '@/utils/events';
@@ -33,7 +35,8 @@ export default function EventEffectPanel({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone } = useBreakpoint();
+  const { isPhone, isWide } = useBreakpoint();
+  const isOffline = useSelector(selectIsOffline);
   const formDialog = useDisclosure();
   const [currency, setCurrency] = useState();
   const query = useGetEventEffectQuery(
@@ -72,11 +75,12 @@ export default function EventEffectPanel({
         actions={!isPhone && actions}
         onClose={onClose}
       >
+        {event.canEdit && (isModal || !isWide) && <OfflineNote />}
         <QueryView isBare query={query}>
           {report => (
             <EffectReport
               report={report}
-              hasRefreshFailed={query.isError}
+              isStale={query.isError || isOffline}
               onCurrencyChange={setCurrency}
             />
           )}

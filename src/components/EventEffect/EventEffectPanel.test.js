@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildEffect, buildEvent } from '../../../dev/fakeOperations/events';
 import { buildStore } from '../../../dev/fakeOperations/stores';
-import { pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  pressControl,
+  renderApp,
+  setOffline,
+} from '../../../dev/testing/renderApp';
 
 const traffic = buildEffect({
   actual: 500,
@@ -132,4 +136,12 @@ test('a member without all stores of the event can neither edit nor delete it', 
   expect(
     screen.queryByRole('button', { name: /^(Edit|Delete event)$/ }),
   ).toBeNull();
+});
+
+test('offline, the card shows the age of its own figures', async () => {
+  await openEffect({ traffic });
+
+  await setOffline(true);
+
+  expect(screen.getByText(/^These figures were saved/)).toBeOnTheScreen();
 });

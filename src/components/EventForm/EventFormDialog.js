@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FormDialog,
@@ -7,7 +8,7 @@ import {
   StoreChecklist,
 } from '@/common';
 import { useAction } from '@/hooks/useAction';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useEntityForm } from '@/hooks/useSchemaForm';
 import { useStoreDirectory } from '@/hooks/useStoreDirectory';
 import {
   useCreateEventMutation,
@@ -27,11 +28,12 @@ import styles from './styles';
 export default function EventFormDialog({ event, onSave, onClose }) {
   const { t } = useTranslation();
   const { stores } = useStoreDirectory();
-  const form = useSchemaForm(
+  const [defaultValues] = useState(() =>
+    createDefaultValues(stores, Date.now()),
+  );
+  const form = useEntityForm(
     eventSchema,
-    event
-      ? convertToFormValues(event, stores)
-      : createDefaultValues(stores, Date.now()),
+    event ? convertToFormValues(event, stores) : defaultValues,
   );
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();

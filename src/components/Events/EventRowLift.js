@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import isNil from 'lodash/isNil';
 import { useTranslation } from 'react-i18next';
 import { Column, DeltaLabel, Skeleton, Text } from '@/common';
@@ -8,11 +7,9 @@ import { useListEventLiftsQuery } from '@/store/events/eventsApi';
 /** Shows the sales lift, or the traffic lift without one. The rows of a batch share one request. */
 export default function EventRowLift({ eventId, batchIds }) {
   const { t } = useTranslation();
-  // A hidden tab would otherwise request its lifts again at each live update.
-  const { currentData, isError } = useListEventLiftsQuery(
-    { eventIds: batchIds },
-    { skip: !useIsFocused() },
-  );
+  const { currentData, isError } = useListEventLiftsQuery({
+    eventIds: batchIds,
+  });
   if (!currentData && !isError) {
     return <Skeleton width={64} height={18} />;
   }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button, Column, Dialog, Note } from '@/common';
+import { Button, Column, Dialog, Note, OfflineNote } from '@/common';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { selectMember } from '@/store/session/sessionSlice';
 import InvitationActions from './InvitationActions';
@@ -27,6 +27,7 @@ export default function MemberActions({ member, members, onClose }) {
   }
   return (
     <Dialog title={member.email} width={440} onClose={onClose}>
+      <OfflineNote />
       <Column gap="md">
         {member.status === 'invited' && (
           <InvitationActions member={member} onResent={onClose} />

@@ -12,7 +12,7 @@ import {
   StoreChecklist,
 } from '@/common';
 import { useAction } from '@/hooks/useAction';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useEntityForm } from '@/hooks/useSchemaForm';
 import {
   useInviteMemberMutation,
   useUpdateMemberMutation,
@@ -38,7 +38,7 @@ export default function MemberDialog({ member, onClose }) {
   const { t } = useTranslation();
   const { id } = member;
   const isSelf = useSelector(selectMember).id === id;
-  const form = useSchemaForm(schema, {
+  const form = useEntityForm(schema, {
     email: member.email,
     role: member.role,
     storeIds: member.storeIds,

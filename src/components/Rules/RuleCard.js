@@ -35,8 +35,8 @@ export default function RuleCard({ rule }) {
         : createRule({ ...input, idempotencyKey })
     ).unwrap();
   }
-  const toggle = useAction((_input, idempotencyKey) =>
-    saveRule({ enabled: !enabled }, idempotencyKey),
+  const toggle = useAction((isEnabled, idempotencyKey) =>
+    saveRule({ enabled: isEnabled }, idempotencyKey),
   );
 
   return (

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { ApiError } from '@/api/ApiError';
 import { buildRule } from '../../../dev/fakeOperations/recommendations';
 import {
   fillField,
+  flushUpdates,
   pressControl,
   renderApp,
+  setAppState,
   setOffline,
 } from '../../../dev/testing/renderApp';
 
@@ -69,4 +72,27 @@ test('a rule cannot be changed offline', async () => {
   await setOffline(true);
 
   expect(screen.getByRole('switch', { name: 'Dwell drop' })).toBeDisabled();
+});
+
+test('Retry does not reverse a change whose response was lost', async () => {
+  const { api, state } = await openRules();
+  api.updateRule.mockRejectedValueOnce(new ApiError({ code: 'timeout' }));
+  await pressControl('Dwell drop', 'switch');
+  state.rules = [buildRule({ enabled: false })];
+  await setAppState('active');
+
+  await pressControl('Retry');
+
+  expect(state.rules[0].enabled).toBe(false);
+});
+
+test('the rules are refreshed when their screen is shown again', async () => {
+  const { state } = await openRules();
+  await pressControl('Events', 'tab');
+  state.rules = [buildRule({ threshold: 40 })];
+  await flushUpdates(60000);
+
+  await pressControl('Manage', 'tab');
+
+  expect(screen.getByText(/^Threshold: 40%/)).toBeOnTheScreen();
 });

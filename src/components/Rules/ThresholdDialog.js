@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { FormDialog, FormField, Note } from '@/common';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useEntityForm } from '@/hooks/useSchemaForm';
 import { requiredTextSchema } from '@/utils/formSchemas';
 import { RULE_DEFINITIONS } from '@/utils/rules';
 
@@ -26,7 +26,7 @@ export default function ThresholdDialog({
   const format = useFormat();
   const { defaultThreshold, maxThreshold } = RULE_DEFINITIONS[kind];
   const decimalSeparator = format.number(0.5, 1).includes(',') ? ',' : '.';
-  const form = useSchemaForm(createSchema(maxThreshold), {
+  const form = useEntityForm(createSchema(maxThreshold), {
     threshold: String(threshold).replace('.', decimalSeparator),
   });
 

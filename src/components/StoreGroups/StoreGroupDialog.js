@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormDialog, FormField, StoreChecklist } from '@/common';
 import { useAction } from '@/hooks/useAction';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useEntityForm } from '@/hooks/useSchemaForm';
 import {
   useCreateStoreGroupMutation,
   useUpdateStoreGroupMutation,
@@ -17,7 +17,7 @@ export default function StoreGroupDialog({
   onClose,
 }) {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { name, storeIds });
+  const form = useEntityForm(schema, { name, storeIds });
   const [createStoreGroup] = useCreateStoreGroupMutation();
   const [updateStoreGroup] = useUpdateStoreGroupMutation();
 

@@ -61,7 +61,10 @@ export default function StoreGroups() {
       </QueryView>
       {editedGroup && (
         <StoreGroupDialog
-          group={editedGroup}
+          group={
+            query.data?.items.find(({ id }) => id === editedGroup.id) ??
+            editedGroup
+          }
           onClose={() => setEditedGroup(null)}
         />
       )}

@@ -4,6 +4,7 @@ import {
   fillField,
   pressControl,
   renderApp,
+  setAppState,
 } from '../../../dev/testing/renderApp';
 
 const northGroup = { id: 'group-1', name: 'North', storeIds: ['store-1'] };
@@ -63,4 +64,16 @@ test('deleting the last group shows the empty state', async () => {
   await pressControl('Delete group');
 
   expect(screen.getByText('No store groups yet')).toBeOnTheScreen();
+});
+
+test('a save keeps the name that another admin gave the group meanwhile', async () => {
+  const { state } = await openStoreGroups([{ ...northGroup, storeIds: [] }]);
+  await pressControl('Edit North');
+  await pressControl('Harbor Mall', 'checkbox');
+  state.storeGroups = [{ ...northGroup, name: 'Coast', storeIds: [] }];
+  await setAppState('active');
+
+  await pressControl('Save');
+
+  expect(state.storeGroups).toEqual([{ ...northGroup, name: 'Coast' }]);
 });

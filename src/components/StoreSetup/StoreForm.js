@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useEntityForm } from '@/hooks/useSchemaForm';
 import { useStoreDirectory } from '@/hooks/useStoreDirectory';
 import { useServices } from '@/services/ServicesContext';
 import {
@@ -33,7 +33,7 @@ export default function StoreForm({ store }) {
   const { getTimeZone } = useServices();
   const { isPhone, isWide, cardGap } = useBreakpoint();
   const { stores } = useStoreDirectory();
-  const form = useSchemaForm(
+  const form = useEntityForm(
     storeFormSchema,
     toFormValues(
       store ?? createStoreDraft(maxBy(stores, 'createdAt'), getTimeZone()),

@@ -5,6 +5,7 @@ import {
   pickDateTime,
   pressControl,
   renderApp,
+  setAppState,
 } from '../../../dev/testing/renderApp';
 
 async function openStoreSetup() {
@@ -92,4 +93,32 @@ test('a deleted store leaves the list', async () => {
   await pressControl('Delete store');
 
   expect(screen.getByText('Add your first store')).toBeOnTheScreen();
+});
+
+describe('when a newer version of the store arrives during an edit', () => {
+  async function receiveNewerStore() {
+    const app = await openStoreSetup();
+    await fillField('Store name', 'Harbor Centre');
+    app.state.stores = [buildStore({ currency: 'CHF' })];
+    await setAppState('active');
+    return app;
+  }
+
+  test('a save keeps both the edit and the newer values', async () => {
+    const { state } = await receiveNewerStore();
+
+    await pressControl('Save changes');
+
+    expect(state.stores).toEqual([
+      buildStore({ name: 'Harbor Centre', currency: 'CHF' }),
+    ]);
+  });
+
+  test('leaving still asks first', async () => {
+    await receiveNewerStore();
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });

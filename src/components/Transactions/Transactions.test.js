@@ -146,6 +146,22 @@ test('keeps the list when the device goes offline', async () => {
   expect(getListedNumbers()).toEqual(['HM-1', 'HM-2']);
 });
 
+describe('a cold start while offline', () => {
+  beforeEach(async () => {
+    await openTransactions();
+    screen.unmount();
+    await openTransactions({ isOffline: true, now: '2027-01-09T15:05:30Z' });
+  });
+
+  test('lists the cached receipts', () => {
+    expect(getListedNumbers()).toEqual(['HM-1', 'HM-2']);
+  });
+
+  test('shows the age of the cached totals', () => {
+    expect(screen.getByText(/saved 25 minutes ago/)).toBeOnTheScreen();
+  });
+});
+
 test('a selected receipt shows its line items', async () => {
   await openTransactions();
 

@@ -50,6 +50,7 @@ export default function TransactionsPage({ store, initialFilter }) {
 
   return (
     <Page
+      query={summaryQuery}
       isScrollable={false}
       title={t('transactions.title')}
       subtitle={store.name}

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 import { api, callOperation } from '../api/api';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 import { defineFiguresQuery } from '../metrics/metricsApi';
 
 /** A report carries its `params`, because it stays on screen while the next one loads. */
@@ -24,10 +25,16 @@ const analyticsApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetComparisonRangeQuery,
-  useGetForecastQuery,
-  useGetMetricsQuery,
-  useGetPeakHoursQuery,
-  useGetRankingQuery,
-} = analyticsApi;
+export const { useGetComparisonRangeQuery } = analyticsApi;
+export const useGetForecastQuery = addLiveRefresh(
+  analyticsApi.useGetForecastQuery,
+);
+export const useGetMetricsQuery = addLiveRefresh(
+  analyticsApi.useGetMetricsQuery,
+);
+export const useGetPeakHoursQuery = addLiveRefresh(
+  analyticsApi.useGetPeakHoursQuery,
+);
+export const useGetRankingQuery = addLiveRefresh(
+  analyticsApi.useGetRankingQuery,
+);

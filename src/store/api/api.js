@@ -1,18 +1,21 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { baseQuery } from './baseQuery';
 
-const STALE_AFTER_SEC = 30;
+export const STALE_AFTER_SEC = 30;
 
 /**
  * Each domain injects its endpoints here. An endpoint's `query` returns `{operation, params}`,
  * where `operation` names a function of the API client. With `extraOptions: {isCached: true}`
  * its responses are also kept on the device, and carry `fetchedAt`.
  *
- * Every response that derives from traffic or receipts provides the tag `Figures`.
+ * Every response that derives from traffic or receipts provides the tag `Figures`, and its hook
+ * goes through `addLiveRefresh`.
  */
 export const api = createApi({
   baseQuery,
   endpoints: () => ({}),
+  // By default, one slow request would hold back the refetches after every save.
+  invalidationBehavior: 'immediately',
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: STALE_AFTER_SEC,

@@ -58,7 +58,8 @@ async function sendCachedRequest(request, context) {
 }
 
 export function baseQuery(request, context, { isCached = false } = {}) {
-  return isCached
+  // The pages of a list share one cache key, which holds the first page.
+  return isCached && !request.params?.cursor
     ? sendCachedRequest(request, context)
     : sendRequest(request, context);
 }

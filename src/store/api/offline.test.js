@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { buildStore, buildTotals } from '../../../dev/fakeOperations/stores';
 import {
-  flushUpdates,
   pressControl,
   renderApp,
+  setAppState,
   setOffline,
 } from '../../../dev/testing/renderApp';
 
@@ -98,16 +97,20 @@ test('going offline disables the controls that write', async () => {
 });
 
 test('returning to the foreground refreshes the figures', async () => {
-  AppState.addEventListener.mockClear();
   const { state } = await renderStoreList();
   state.overviewsByStoreId = buildOverviews(2400);
 
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    ),
-  );
-  await flushUpdates();
+  await setAppState('active');
 
   expect(screen.getByText('2,400')).toBeOnTheScreen();
+});
+
+test('figures are not labelled as today’s after a night in the background', async () => {
+  await renderStoreList();
+  await setOffline(true);
+  jest.setSystemTime(new Date('2027-01-10T08:00:00Z'));
+
+  await setAppState('active');
+
+  expect(screen.queryAllByText(/today/i)).toEqual([]);
 });

@@ -49,6 +49,14 @@ describe('a failed refresh', () => {
     expect(api.getStoreDirectory).toHaveBeenCalledTimes(1);
   });
 
+  test('withdraws its toast when the device turns out to be offline', async () => {
+    await failRefresh();
+
+    await setOffline(true);
+
+    expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+  });
+
   test('withdraws its toast once a later refresh succeeds', async () => {
     await failRefresh();
 
@@ -84,6 +92,17 @@ describe('a create that times out', () => {
     );
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
+});
+
+test('a save shows while another request is pending', async () => {
+  await renderApp({
+    stores,
+    responses: { getAccount: () => new Promise(() => {}) },
+  });
+
+  await submitNewStore();
+
+  expect(screen.getByText('Altstadt')).toBeOnTheScreen();
 });
 
 describe('a 401', () => {

@@ -1,6 +1,7 @@
 import { isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 import { isTransientError } from '@/api/ApiError';
 import { cancelRetry, showRetryToast } from '@/utils/toast';
+import { connectionChanged, selectIsOffline } from '../network/networkSlice';
 import { api } from './api';
 
 function isQueryAction(action) {
@@ -30,7 +31,7 @@ export function addRequestListeners(startListening) {
 
   startListening({
     matcher: isRejectedWithValue,
-    effect: (action, { dispatch }) => {
+    effect: (action, { dispatch, getState }) => {
       const { meta, payload: error } = action;
       if (error.status === 403 || error.code === 'notFound') {
         // Both can mean that an admin changed this member's role or stores.
@@ -39,13 +40,27 @@ export function addRequestListeners(startListening) {
             meta.arg.endpointName === 'getAccount' ? [] : ['Account'],
           ),
         );
-      } else if (isQueryAction(action) && isTransientError(error)) {
+      } else if (
+        isQueryAction(action) &&
+        isTransientError(error) &&
+        !selectIsOffline(getState())
+      ) {
         showRetryToast({
           key: meta.arg.queryCacheKey,
           titleKey: 'feedback.refreshFailed',
           error,
           retry: () => dispatch(refetchQuery(meta.arg)),
         });
+      }
+    },
+  });
+
+  // The banner replaces the toast, and reconnecting repeats every query.
+  startListening({
+    actionCreator: connectionChanged,
+    effect: ({ payload }, { getState }) => {
+      if (payload.isOffline) {
+        Object.keys(getState().api.queries).forEach(cancelRetry);
       }
     },
   });

@@ -1,11 +1,11 @@
 import { api, callOperation, invalidateOnSuccess } from '../api/api';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 
 const apiKeysApi = api.injectEndpoints({
   endpoints: build => ({
     listApiKeys: build.query({
       query: callOperation('listApiKeys'),
-      // A push also changes its key's last use.
-      providesTags: ['ApiKey', 'Figures'],
+      providesTags: ['ApiKey'],
     }),
     createApiKey: build.mutation({
       query: callOperation('createApiKey'),
@@ -18,8 +18,8 @@ const apiKeysApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useCreateApiKeyMutation,
-  useListApiKeysQuery,
-  useRevokeApiKeyMutation,
-} = apiKeysApi;
+export const { useCreateApiKeyMutation, useRevokeApiKeyMutation } = apiKeysApi;
+// A push also changes its key's last use.
+export const useListApiKeysQuery = addLiveRefresh(
+  apiKeysApi.useListApiKeysQuery,
+);

@@ -1,4 +1,5 @@
 import { api, callOperation } from '../api/api';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 import { defineFiguresQuery } from '../metrics/metricsApi';
 
 export const areasApi = api.injectEndpoints({
@@ -21,8 +22,5 @@ export const areasApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useApplyAreaChangesMutation,
-  useGetHeatMapQuery,
-  useListAreasQuery,
-} = areasApi;
+export const { useApplyAreaChangesMutation, useListAreasQuery } = areasApi;
+export const useGetHeatMapQuery = addLiveRefresh(areasApi.useGetHeatMapQuery);

@@ -1,4 +1,5 @@
 import { api, callOperation, invalidateOnSuccess } from '../api/api';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 import { defineFiguresQuery } from '../metrics/metricsApi';
 
 const dataHealthApi = api.injectEndpoints({
@@ -11,5 +12,7 @@ const dataHealthApi = api.injectEndpoints({
   }),
 });
 
-export const { useDeleteRecordsMutation, useListDataHealthQuery } =
-  dataHealthApi;
+export const { useDeleteRecordsMutation } = dataHealthApi;
+export const useListDataHealthQuery = addLiveRefresh(
+  dataHealthApi.useListDataHealthQuery,
+);

@@ -1,4 +1,5 @@
 import { api, callOperation, invalidateOnSuccess } from '../api/api';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 import { defineFiguresQuery } from '../metrics/metricsApi';
 
 export const EVENT_LIST_TAG = { type: 'Event', id: 'list' };
@@ -55,10 +56,16 @@ const eventsApi = api.injectEndpoints({
 export const {
   useCreateEventMutation,
   useDeleteEventMutation,
-  useGetControlEffectQuery,
-  useGetEventEffectQuery,
-  useListEventLiftsQuery,
   useListEventMarkersQuery,
   useListEventsQuery,
   useUpdateEventMutation,
 } = eventsApi;
+export const useGetControlEffectQuery = addLiveRefresh(
+  eventsApi.useGetControlEffectQuery,
+);
+export const useGetEventEffectQuery = addLiveRefresh(
+  eventsApi.useGetEventEffectQuery,
+);
+export const useListEventLiftsQuery = addLiveRefresh(
+  eventsApi.useListEventLiftsQuery,
+);

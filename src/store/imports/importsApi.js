@@ -1,4 +1,5 @@
 import { api, callOperation } from '../api/api';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 
 const HISTORY_PAGE_SIZE = 20;
 
@@ -43,8 +44,7 @@ export const importsApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetImportQuery,
-  useGetRecordSummaryQuery,
-  useListImportsInfiniteQuery,
-} = importsApi;
+export const { useGetImportQuery, useListImportsInfiniteQuery } = importsApi;
+export const useGetRecordSummaryQuery = addLiveRefresh(
+  importsApi.useGetRecordSummaryQuery,
+);

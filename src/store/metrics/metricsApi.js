@@ -1,4 +1,5 @@
 import { api, callOperation } from '../api/api';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 
 /** Returns the definition of a cached query whose response derives from traffic or receipts. */
 export function defineFiguresQuery(operation) {
@@ -9,24 +10,19 @@ export function defineFiguresQuery(operation) {
   };
 }
 
-/** The tag of a response that live updates refresh as soon as this store changes. */
-export function getStoreFiguresTag(storeId) {
-  return { type: 'Figures', id: storeId };
-}
-
 const metricsApi = api.injectEndpoints({
   endpoints: build => ({
     listStores: build.query(defineFiguresQuery('listStores')),
-    getDashboard: build.query({
-      ...defineFiguresQuery('getDashboard'),
-      providesTags: (_result, _error, { id }) => [getStoreFiguresTag(id)],
-    }),
+    getDashboard: build.query(defineFiguresQuery('getDashboard')),
     listIncompleteDays: build.query(defineFiguresQuery('listIncompleteDays')),
   }),
 });
 
-export const {
-  useGetDashboardQuery,
-  useListIncompleteDaysQuery,
-  useListStoresQuery,
-} = metricsApi;
+export const useGetDashboardQuery = addLiveRefresh(
+  metricsApi.useGetDashboardQuery,
+  'id',
+);
+export const useListIncompleteDaysQuery = addLiveRefresh(
+  metricsApi.useListIncompleteDaysQuery,
+);
+export const useListStoresQuery = addLiveRefresh(metricsApi.useListStoresQuery);

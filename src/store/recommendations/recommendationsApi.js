@@ -1,5 +1,6 @@
 import { api, callOperation, invalidateOnSuccess } from '../api/api';
 import { EVENT_LIST_TAG } from '../events/eventsApi';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 import { defineFiguresQuery } from '../metrics/metricsApi';
 
 const recommendationsApi = api.injectEndpoints({
@@ -26,7 +27,9 @@ const recommendationsApi = api.injectEndpoints({
 
 export const {
   useCreateRuleMutation,
-  useListRecommendationsQuery,
   useListRulesQuery,
   useUpdateRuleMutation,
 } = recommendationsApi;
+export const useListRecommendationsQuery = addLiveRefresh(
+  recommendationsApi.useListRecommendationsQuery,
+);

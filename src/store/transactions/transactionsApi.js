@@ -1,12 +1,10 @@
 import { api, callOperation } from '../api/api';
-import { getStoreFiguresTag } from '../metrics/metricsApi';
+import { addLiveRefresh } from '../live/addLiveRefresh';
 
 const PAGE_SIZE = 100;
 
 /** A receipt names the clips that cover it, and a filter can name a clip. */
-function getTags(_result, _error, { storeId }) {
-  return [getStoreFiguresTag(storeId), 'Clip'];
-}
+const TAGS = ['Figures', 'Clip'];
 
 const transactionsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -19,11 +17,13 @@ const transactionsApi = api.injectEndpoints({
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,
       },
-      providesTags: getTags,
+      providesTags: TAGS,
+      extraOptions: { isCached: true },
     }),
     getTransactionSummary: build.query({
       query: callOperation('getTransactionSummary'),
-      providesTags: getTags,
+      providesTags: TAGS,
+      extraOptions: { isCached: true },
     }),
   }),
 });
@@ -32,7 +32,11 @@ export function getPageItems(data) {
   return data?.pages.flatMap(page => page.items) ?? [];
 }
 
-export const {
-  useGetTransactionSummaryQuery,
-  useListTransactionsInfiniteQuery,
-} = transactionsApi;
+export const useGetTransactionSummaryQuery = addLiveRefresh(
+  transactionsApi.useGetTransactionSummaryQuery,
+  'storeId',
+);
+export const useListTransactionsInfiniteQuery = addLiveRefresh(
+  transactionsApi.useListTransactionsInfiniteQuery,
+  'storeId',
+);
