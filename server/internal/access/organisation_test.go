@@ -7,6 +7,7 @@ import (
 	"os"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -126,7 +127,7 @@ func (o testOrganisation) resolvePlaceholder(t *testing.T, name string) string {
 	case "newClip":
 		return createEntity("/stores/$store/clips", clipBody)
 	case "newVideoFile":
-		return owner.UploadFile(t, o.values["store"], "clip", fixture.NewVideo(t, apitest.ClipDuration))
+		return owner.UploadFile(t, o.values["store"], "clip", fixture.NewVideo(t, time.Minute))
 	case "newRule":
 		return createEntity("/rules", newRuleBody)
 	case "newRuleKind":
