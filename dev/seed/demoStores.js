@@ -95,11 +95,10 @@ const DEMO_STORES = [
     registerCount: 3,
   },
   {
-    // Always open, so the demo has live figures at any hour.
     name: 'Airport Plaza',
     code: 'AP',
     timeZone: 'Europe/Berlin',
-    openingHours: createOpeningHours({ daily: ['00:00', '00:00'] }),
+    openingHours: createOpeningHours({ daily: ['07:00', '22:00'] }),
     locationType: 'travel',
     dailyVisitors: 850,
     yearlyGrowth: 0.14,

@@ -1,4 +1,4 @@
-const { groupBy, round, sumBy, uniq } = require('lodash');
+const { groupBy, range, round, sumBy, uniq } = require('lodash');
 const SAMPLE_AREAS = require('../samples/floor-plan-areas.json');
 const { addDays, listDates } = require('./dates');
 const { DEMO_STORES } = require('./demoStores');
@@ -7,7 +7,14 @@ const { generateDayRows, generateRows } = require('./generateRows');
 const DATE = '2026-10-14';
 const findProfile = name => DEMO_STORES.find(store => store.name === name);
 const harborMall = findProfile('Harbor Mall');
-const airportPlaza = findProfile('Airport Plaza');
+const alwaysOpenStore = {
+  ...harborMall,
+  openingHours: range(7).map(weekday => ({
+    weekday,
+    open: '00:00',
+    close: '00:00',
+  })),
+};
 
 const generateTotalRows = (profile, date) =>
   generateDayRows(profile, date, { hasDetails: false });
@@ -53,13 +60,13 @@ test('consecutive time spans give each row of a day once', () => {
     '2026-10-14T22:00Z',
   ].map(text => new Date(text));
 
-  const first = generateRows(airportPlaza, start, middle);
-  const second = generateRows(airportPlaza, middle, end);
+  const first = generateRows(alwaysOpenStore, start, middle);
+  const second = generateRows(alwaysOpenStore, middle, end);
 
   expect({
     traffic: [...first.traffic, ...second.traffic],
     pos: [...first.pos, ...second.pos],
-  }).toEqual(generateDayRows(airportPlaza, DATE));
+  }).toEqual(generateDayRows(alwaysOpenStore, DATE));
 });
 
 test('a bucket that has not ended has no rows', () => {
@@ -81,7 +88,7 @@ test.each([
   ['2026-03-29', 23],
   ['2026-10-25', 25],
 ])('a store that is always open covers %s with %i hours', (date, hourCount) => {
-  expect(generateTotalRows(airportPlaza, date).traffic).toHaveLength(
+  expect(generateTotalRows(alwaysOpenStore, date).traffic).toHaveLength(
     hourCount * 4,
   );
 });

@@ -21,6 +21,14 @@ function findOpeningPeriod({ openingHours, timeZone }, date) {
   };
 }
 
+/** Queues lower conversion: by about a fifth in a bucket with 6% of an average day's visitors. */
+function getQueueFactor(profile, expectedVisitorCount) {
+  return Math.max(
+    0.7,
+    1.25 - (7.5 * expectedVisitorCount) / profile.dailyVisitors,
+  );
+}
+
 /** Returns the whole-store counts of each 15-minute bucket in which the store is open on `date`. */
 function generateBuckets(profile, date) {
   const period = findOpeningPeriod(profile, date);
@@ -57,7 +65,11 @@ function generateBuckets(profile, date) {
       visitorCount,
       dwellSeconds: profile.dwellSeconds * random.getNoise(0.3),
       receiptCount: random.roundStochastically(
-        visitorCount * conversionRate * conversionFactor * random.getNoise(0.4),
+        visitorCount *
+          conversionRate *
+          conversionFactor *
+          getQueueFactor(profile, dayVisitors * share) *
+          random.getNoise(0.4),
       ),
     };
   });
