@@ -43,7 +43,7 @@ async function pickDate(page, label, date) {
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
-test('a new promotion shows its traffic and sales lift against the 4-week baseline', async ({
+test('acceptance check 8: a new promotion shows its traffic and sales lift against the 4-week baseline', async ({
   page,
   organisation,
   openApp,
@@ -66,7 +66,7 @@ test('a new promotion shows its traffic and sales lift against the 4-week baseli
   );
 });
 
-test('a deleted store leaves its events', async ({
+test('acceptance check 11: a deleted store leaves its events', async ({
   page,
   organisation,
   openApp,

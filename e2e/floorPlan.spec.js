@@ -82,7 +82,7 @@ async function measureOverlayError(page, overlay, rect, aspectRatio) {
   return Math.max(...errors.map(Math.abs));
 }
 
-test('an area drawn on an uploaded plan is listed in the heat map', async ({
+test('acceptance check 4: an area drawn on an uploaded plan is listed in the heat map', async ({
   page,
   organisation,
   openApp,

@@ -55,7 +55,7 @@ async function importFile(page, kind, content) {
 
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
-test('100 traffic rows with 3 negative counts give 97 accepted and 3 numbered rejections', async ({
+test('acceptance check 5: 100 traffic rows with 3 negative counts give 97 accepted and 3 numbered rejections', async ({
   page,
 }) => {
   const lines = createTrafficLines(100, index =>

@@ -6,7 +6,7 @@ async function openMembers(page) {
   await page.getByRole('tab', { name: 'Members' }).click();
 }
 
-test('an invited store manager signs in from the mail and sees one store of three', async ({
+test('acceptance check 9: an invited store manager signs in from the mail and sees one store of three', async ({
   page,
   openApp,
   organisation,

@@ -37,7 +37,9 @@ test.describe('with data from 2022 to 2024', () => {
     test.describe(`on a ${device} in ${timezoneId}`, () => {
       test.use({ viewport: VIEWPORTS[device], timezoneId });
 
-      test("the date picker's year changes both periods", async ({ page }) => {
+      test("acceptance check 7: the date picker's year changes both periods", async ({
+        page,
+      }) => {
         await page.getByRole('button', { name: 'Date range:' }).click();
         const dialog = page.getByRole('dialog');
         await dialog.getByRole('button', { name: 'Previous year' }).click();
