@@ -35,27 +35,35 @@ async function restartApp({ page, network, dataset }, { isSignedOut }) {
   await network.waitUntilIdle();
 }
 
-/**
- * Opens `screen` from `currentScreen` if that is its parent, and otherwise after a restart, since
- * every screen that stays mounted slows down resizing.
- */
-async function openScreen(run, screen, currentScreen) {
+/** Opens the ancestors of `screen`, starting from `currentScreen` where that is possible. */
+async function openAncestors(run, screen, currentScreen) {
   const { app, network, dataset, scenario } = run;
-  const { openingNetwork, loadedNetwork = openingNetwork } = scenario;
-  const isOnLoadedParent =
+  const screenPath = getScreenPath(screen);
+  const [rootScreen] = screenPath;
+  // Another tab needs a restart, because every mounted tab slows down resizing. So does a
+  // network fault, whose error stays on the current screen.
+  const canContinue =
     currentScreen &&
-    currentScreen.name === screen.parent &&
-    openingNetwork === 'online';
+    rootScreen.tab &&
+    rootScreen.tab === getScreenPath(currentScreen)[0].tab &&
+    scenario.openingNetwork === 'online';
 
-  if (!isOnLoadedParent) {
-    const screenPath = getScreenPath(screen);
-    await network.setCondition(screen.isInitial ? openingNetwork : 'online');
-    await restartApp(run, screenPath[0]);
-    for (const ancestor of screenPath.slice(0, -1)) {
-      await ancestor.open(app, dataset);
-      await network.waitUntilIdle();
-    }
+  await network.setCondition(
+    screen.isInitial ? scenario.openingNetwork : 'online',
+  );
+  if (!canContinue) {
+    await restartApp(run, rootScreen);
+  } else if (currentScreen.name === screen.parent) {
+    return;
   }
+  for (const ancestor of screenPath.slice(0, -1)) {
+    await ancestor.open(app, dataset);
+    await network.waitUntilIdle();
+  }
+}
+
+async function openScreen({ app, network, dataset, scenario }, screen) {
+  const { openingNetwork, loadedNetwork = openingNetwork } = scenario;
   await network.setCondition(openingNetwork);
   await screen.open(app, dataset);
   await network.waitUntilIdle();
@@ -79,6 +87,7 @@ async function saveScreenshots(run, screen) {
       await network.waitUntilIdle();
     }
     await page.screenshot({
+      animations: 'disabled',
       path: path.join(
         OUTPUT_DIRECTORY,
         scenario.name,
@@ -126,7 +135,8 @@ async function captureScenario(
     console.log(label);
     try {
       await resizePage(run, VIEWPORTS.tablet);
-      await openScreen(run, screen, currentScreen);
+      await openAncestors(run, screen, currentScreen);
+      await openScreen(run, screen);
       await saveScreenshots(run, screen);
       await app.closeDialog();
       currentScreen = getScreenPath(screen).findLast(

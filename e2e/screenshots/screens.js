@@ -39,7 +39,8 @@ async function submitImport(app) {
 /**
  * `open(app, dataset)` leads from `parent` to the screen; without `parent`, from any screen.
  * `requires` names the dataset field without which the screen cannot open. `isStatic` marks a
- * screen that loads nothing, and `isInitial` the one that loads as the app starts.
+ * screen that loads nothing, and `isInitial` the one that loads as the app starts. Screens with
+ * the same `tab` follow each other without a restart.
  */
 const SCREENS = [
   {
@@ -59,7 +60,12 @@ const SCREENS = [
     open: pressButton(labelKey),
   })),
 
-  { name: 'store-list', isInitial: true, open: pressTabs('tabs.stores') },
+  {
+    name: 'store-list',
+    tab: 'stores',
+    isInitial: true,
+    open: pressTabs('tabs.stores'),
+  },
   {
     name: 'new-store',
     parent: 'store-list',
@@ -96,6 +102,7 @@ const SCREENS = [
     'peak-hours': 'peakHours.title',
   }).map(([name, labelKey]) => ({
     name,
+    tab: 'analytics',
     open: pressTabs('tabs.analytics', labelKey),
   })),
   { name: 'events', open: pressTabs('tabs.events') },
@@ -117,6 +124,7 @@ const SCREENS = [
     import: 'manage.import',
   }).map(([name, labelKey]) => ({
     name,
+    tab: 'manage',
     open: pressTabs('tabs.manage', labelKey),
   })),
   {

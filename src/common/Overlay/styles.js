@@ -33,5 +33,5 @@ export default StyleSheet.create({
     borderTopRightRadius: radii.dialog,
     ...shadows.bottomSheet,
   },
-  rightSurface: { flex: 1, ...shadows.dialog },
+  rightSurface: { flexGrow: 1, ...shadows.dialog },
 });

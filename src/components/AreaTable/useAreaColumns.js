@@ -49,9 +49,9 @@ export function useAreaColumns(areas, hasLowConversion) {
       ),
     },
     middleColumns: [
-      createMetricColumn('traffic', 62),
-      createMetricColumn('avgDwellSec', 64, t('areas.dwell')),
-      createMetricColumn('transactions', 100),
+      createMetricColumn('traffic', 76),
+      createMetricColumn('avgDwellSec', 70, t('areas.dwell')),
+      createMetricColumn('transactions', 108),
     ],
     conversionColumn: {
       ...createMetricColumn('conversion', 108),

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Column, FilterChip, Page, Row, Toolbar } from '@/common';
 import { ROUTES } from '@/navigation/routes';
 
@@ -30,6 +31,8 @@ export default function ManagePage({ toolbarAccessory, ...pageProps }) {
   const navigation = useNavigation();
   const currentRoute = useRoute().name;
   const toolbarRef = useRef(null);
+  // As the toolbar's key, this scrolls to the selected chip again after a rotation.
+  const windowWidth = useWindowDimensions().width;
 
   function scrollToChip({ nativeEvent: { layout } }) {
     toolbarRef.current?.scrollTo({
@@ -41,7 +44,7 @@ export default function ManagePage({ toolbarAccessory, ...pageProps }) {
   const toolbar = (
     <Row gap="xxxl">
       <Column fill>
-        <Toolbar ref={toolbarRef} role="tablist">
+        <Toolbar key={windowWidth} ref={toolbarRef} role="tablist">
           {SECTIONS.map(({ route, labelKey, icon }) => (
             <FilterChip
               key={route}

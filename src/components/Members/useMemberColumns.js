@@ -62,7 +62,7 @@ export function useMemberColumns(storeNamesById, onSelect) {
     !isPhone && {
       key: 'status',
       title: t('members.status'),
-      width: isWide ? 112 : 96,
+      width: 112,
       renderCell: member => <StatusBadge member={member} />,
     },
     {
