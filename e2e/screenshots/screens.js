@@ -95,14 +95,15 @@ const SCREENS = [
     open: pressButton('areaEditor.title'),
   },
 
+  { name: 'trend', tab: 'analytics', open: pressTabs('tabs.analytics') },
   ...Object.entries({
-    trend: 'trend.title',
     year: 'year.title',
     ranking: 'ranking.title',
     'peak-hours': 'peakHours.title',
   }).map(([name, labelKey]) => ({
     name,
     tab: 'analytics',
+    requires: 'storeName',
     open: pressTabs('tabs.analytics', labelKey),
   })),
   { name: 'events', open: pressTabs('tabs.events') },
