@@ -80,9 +80,12 @@ async function saveScreenshots(run, screen) {
   const { page, app, network, dataset, scenario } = run;
   const needsDialog = await app.hasDialog();
   async function saveScreenshot(sizeName, viewport) {
+    // The screen under a dialog keeps its layout, so the dialog is closed while resizing.
+    if (needsDialog) {
+      await app.closeDialog();
+    }
     await resizePage(run, viewport);
-    // A layout that moves a control to another parent closes the control's dialog.
-    if (needsDialog && !(await app.hasDialog())) {
+    if (needsDialog) {
       await screen.open(app, dataset);
       await network.waitUntilIdle();
     }
@@ -100,7 +103,7 @@ async function saveScreenshots(run, screen) {
     await saveScreenshot(sizeName, VIEWPORTS[sizeName]);
   }
   const scrollRange = await page.evaluate(measureScrollRange);
-  if (scrollRange > 0) {
+  if (scrollRange > 0 && !needsDialog) {
     const { width, height } = VIEWPORTS.phone;
     await saveScreenshot('phone-full', {
       width,
