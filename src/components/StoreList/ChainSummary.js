@@ -35,16 +35,21 @@ export default function ChainSummary({
   const format = useFormat();
   const { isPhone, isWide, cardGap } = useBreakpoint();
   const { today: date, comparisonDate } = maxBy(stores, 'today');
+  const firstDate = minBy(stores, 'today').today;
+  const hasSharedDate = firstDate === date;
   const name = group?.name ?? t('storePicker.allStores');
-  const dateLabel = format.date(date, 'weekdayDayMonth');
+  const dateLabel = hasSharedDate
+    ? format.date(date, 'weekdayDayMonth')
+    : format.dateRange({ from: firstDate, to: date });
+  const comparisonLabel = format.date(comparisonDate, 'weekdayDayMonth');
 
   const legendItems = [
     { mark: 'line', label: isToday ? t('stores.todaySoFar') : dateLabel },
     {
       mark: 'comparisonLine',
-      label: t('stores.sameTimeOn', {
-        date: format.date(comparisonDate, 'weekdayDayMonth'),
-      }),
+      label: hasSharedDate
+        ? t('stores.sameTimeOn', { date: comparisonLabel })
+        : t('stores.sameTimeLastWeek'),
     },
   ];
 
@@ -73,9 +78,9 @@ export default function ChainSummary({
           </Text>
           {isPhone ? (
             <Text variant="caption" color="onNavyMuted">
-              {t('comparison.versus', {
-                value: format.date(comparisonDate, 'weekdayDayMonth'),
-              })}
+              {hasSharedDate
+                ? t('comparison.versus', { value: comparisonLabel })
+                : t('stores.versusLastWeek')}
             </Text>
           ) : (
             <ChartLegend items={legendItems} />
@@ -102,7 +107,7 @@ export default function ChainSummary({
       <IncompleteDaysNote
         count={summary.incompleteDayCount}
         storeIds={group && [group.id]}
-        from={minBy(stores, 'today').today}
+        from={firstDate}
         to={date}
       />
     </Column>

@@ -10,6 +10,7 @@ import {
   Kpi,
   Row,
   Text,
+  TextLink,
   Touchable,
 } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -23,41 +24,44 @@ import styles from './styles';
 
 export const CARD_METRICS = ['traffic', 'sales', 'conversion'];
 
-function NoDataBox({ storeId }) {
-  const { t } = useTranslation();
+function NoDataBox({ title, message, children }) {
   return (
     <Card isInset style={styles.noDataBox}>
       <Column fill>
         <Text variant="small" weight="medium">
-          {t('stores.noDataYet')}
+          {title}
         </Text>
         <Text variant="caption" color="textMuted">
-          {t('stores.noDataHint')}
+          {message}
         </Text>
       </Column>
-      <ImportButton
-        variant="link"
-        label={t('stores.import')}
-        storeId={storeId}
-      />
+      {children}
     </Card>
   );
 }
 
-function StoreCard({ store, groupNames, isToday, isRecent }) {
+function StoreCard({ store, groupNames, isToday, hasSharedDate, isRecent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { isPhone } = useBreakpoint();
   const hasData = store.latestDataDate !== null;
+  const hasOnlyEarlierData = hasData && store.latestDataDate < store.today;
+  const dateLabel = format.date(store.today, 'weekdayDayMonth');
+  const caption = [
+    isToday && !hasSharedDate && dateLabel,
+    !isPhone && groupNames,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const openDashboard = date =>
+    navigation.navigate(ROUTES.storeDashboard, { storeId: store.id, date });
 
   return (
     <Card testID="store-card" style={styles.card}>
       <Touchable
         style={isPhone ? styles.phoneCardContent : styles.cardContent}
-        onPress={() =>
-          navigation.navigate(ROUTES.storeDashboard, { storeId: store.id })
-        }
+        onPress={() => openDashboard()}
       >
         <Row align="flex-start">
           <Column fill>
@@ -71,18 +75,13 @@ function StoreCard({ store, groupNames, isToday, isRecent }) {
               </Text>
               <Icon name="chevron-right" color="textMuted" />
             </Row>
-            {!isPhone && groupNames !== '' && (
+            {caption !== '' && (
               <Text variant="caption" color="textMuted" numberOfLines={1}>
-                {groupNames}
+                {caption}
               </Text>
             )}
           </Column>
-          {!isToday && (
-            <Badge
-              icon="history"
-              label={format.date(store.today, 'weekdayDayMonth')}
-            />
-          )}
+          {!isToday && <Badge icon="history" label={dateLabel} />}
           {isToday && isRecent && (
             <Badge
               hasDot
@@ -106,9 +105,33 @@ function StoreCard({ store, groupNames, isToday, isRecent }) {
           ))}
         </Row>
         {isRecent && <SilentFeedNote feeds={store} timeZone={store.timeZone} />}
-        {hasData && <HourlySparkline store={store} />}
+        {hasData && !hasOnlyEarlierData && <HourlySparkline store={store} />}
       </Touchable>
-      {!hasData && <NoDataBox storeId={store.id} />}
+      {!hasData && (
+        <NoDataBox
+          title={t('stores.noDataYet')}
+          message={t('stores.noDataHint')}
+        >
+          <ImportButton
+            variant="link"
+            label={t('stores.import')}
+            storeId={store.id}
+          />
+        </NoDataBox>
+      )}
+      {hasOnlyEarlierData && (
+        <NoDataBox
+          title={t(isToday ? 'stores.noDataToday' : 'feedback.noData')}
+          message={t('stores.latestData', {
+            date: format.date(store.latestDataDate),
+          })}
+        >
+          <TextLink
+            label={t('stores.viewLatest')}
+            onPress={() => openDashboard(store.latestDataDate)}
+          />
+        </NoDataBox>
+      )}
     </Card>
   );
 }

@@ -21,6 +21,7 @@ const NO_POSITION_KEEPING = { disabled: true };
 export default function StoreGrid({
   query,
   overview,
+  hasSharedDate,
   group,
   searchText,
   sortKey,
@@ -64,6 +65,7 @@ export default function StoreGrid({
                 store={store}
                 groupNames={getGroupNames(store)}
                 isToday={isToday(store)}
+                hasSharedDate={hasSharedDate}
                 isRecent={isRecentResponse(overview, now)}
               />
             )}

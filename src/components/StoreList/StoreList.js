@@ -5,8 +5,8 @@ import { HeaderButton, LiveBadge, Page, QueryView } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useClockPolling } from '@/hooks/useClockPolling';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useStoreDirectory } from '@/hooks/useStoreDirectory';
-import { useToday } from '@/hooks/useToday';
 import { ROUTES } from '@/navigation/routes';
 import { selectFilters } from '@/store/filters/filtersSlice';
 import { useListStoresQuery } from '@/store/metrics/metricsApi';
@@ -14,6 +14,7 @@ import {
   selectIsAdmin,
   selectOrganisation,
 } from '@/store/session/sessionSlice';
+import { findSharedDate } from './findSharedDate';
 import NoStores from './NoStores';
 import StoreGrid from './StoreGrid';
 import StoreListSkeleton from './StoreListSkeleton';
@@ -27,7 +28,7 @@ export default function StoreList({ navigation }) {
   const organisation = useSelector(selectOrganisation);
   const { selectionId, currency } = useSelector(selectFilters);
   const { stores, groups } = useStoreDirectory();
-  const today = useToday(stores);
+  const today = findSharedDate(stores, useNow());
   const [searchText, setSearchText] = useState('');
   const [sortKey, setSortKey] = useState('sales');
 
@@ -45,7 +46,7 @@ export default function StoreList({ navigation }) {
       title={t('tabs.stores')}
       badge={hasStores && <LiveBadge />}
       subtitle={
-        hasStores
+        today
           ? `${organisation.name} · ${format.date(today, isPhone ? 'weekdayDayMonth' : 'full')}`
           : organisation.name
       }
@@ -81,6 +82,7 @@ export default function StoreList({ navigation }) {
             <StoreGrid
               query={query}
               overview={overview}
+              hasSharedDate={today !== null}
               group={group}
               searchText={searchText}
               sortKey={sortKey}

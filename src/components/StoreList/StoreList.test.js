@@ -116,3 +116,48 @@ test('a card says since when its feed has been silent', async () => {
     screen.getByText('No traffic received since 9 Jan, 11:15'),
   ).toBeOnTheScreen();
 });
+
+describe('with stores on both sides of midnight', () => {
+  const stores = [
+    buildStore(),
+    buildStore({ id: 'sydney', name: 'Sydney', timeZone: 'Australia/Sydney' }),
+  ];
+
+  test.each([
+    [/Harbor Mall/, /Sat 9 Jan/],
+    [/Sydney/, /Sun 10 Jan/],
+  ])('the card %s names its own date', async (name, expectedDate) => {
+    await renderApp({ stores });
+
+    expect(screen.getByRole('button', { name })).toHaveTextContent(
+      expectedDate,
+    );
+  });
+
+  test('the summary names no single comparison date', async () => {
+    await renderApp({ stores });
+
+    expect(screen.getByText('Last week, same time')).toBeOnTheScreen();
+  });
+});
+
+describe('a card without data today', () => {
+  const options = {
+    stores: [buildStore()],
+    overviewsByStoreId: { 'store-1': { latestDataDate: '2027-01-07' } },
+  };
+
+  test('names the latest day with data', async () => {
+    await renderApp(options);
+
+    expect(screen.getByText('Latest data: 7 Jan 2027')).toBeOnTheScreen();
+  });
+
+  test('opens the dashboard of that day', async () => {
+    const { api } = await renderApp(options);
+
+    await pressControl('View');
+
+    expect(api.getDashboard.mock.lastCall[0].date).toBe('2027-01-07');
+  });
+});
