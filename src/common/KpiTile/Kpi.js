@@ -16,6 +16,7 @@ export default function Kpi({
   currency,
   change,
   priorValue,
+  valueText,
   variant = 'value',
   hasIcon,
   isOnNavy,
@@ -43,7 +44,7 @@ export default function Kpi({
         </Text>
       </Row>
       <FittedValue variant={variant} color={isOnNavy ? 'onNavy' : 'text'}>
-        {format.metric(value, metric, currency)}
+        {valueText ?? format.metric(value, metric, currency)}
       </FittedValue>
       {change && (
         <Row wrap style={styles.comparison}>

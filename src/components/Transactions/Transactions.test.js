@@ -61,9 +61,9 @@ test("shows times in the store's time zone", async () => {
 });
 
 test("shows the server's totals", async () => {
-  await openTransactions({ transactionTotals: { sales: 14291 } });
+  await openTransactions({ transactionTotals: { sales: 14291.79 } });
 
-  expect(screen.getByText('€14,291')).toBeOnTheScreen();
+  expect(screen.getByText('€14,291.79')).toBeOnTheScreen();
 });
 
 test('filters by register', async () => {
