@@ -3,7 +3,7 @@ import { Button, Dialog, Note, OfflineNote, Row, TextLink } from '@/common';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { ROUTES } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import DeleteRecordsForm from './DeleteRecordsForm';
+import DeleteRecordsDialog from './DeleteRecordsDialog';
 import FeedDetails from './FeedDetails';
 import { KINDS } from './feeds';
 import HealthBadge from './HealthBadge';
@@ -20,10 +20,11 @@ export default function StoreHealthDialog({ store, onClose }) {
 
   if (deleteForm.isOpen) {
     return (
-      <Dialog title={t('dataHealth.deleteData')} onClose={deleteForm.close}>
-        <OfflineNote />
-        <DeleteRecordsForm store={store} onClose={deleteForm.close} />
-      </Dialog>
+      <DeleteRecordsDialog
+        store={store}
+        initialRange={{ from: store.to, to: store.to }}
+        onClose={deleteForm.close}
+      />
     );
   }
   const footer = (

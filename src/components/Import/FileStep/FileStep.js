@@ -20,6 +20,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import ImportHistory from '../History/ImportHistory';
 import StepCard, { StepButton } from '../StepCard/StepCard';
+import KindConflictDialog from './KindConflictDialog';
 import styles from './styles';
 import { useFilePicker } from './useFilePicker';
 
@@ -37,7 +38,7 @@ export default function FileStep({
   const { t } = useTranslation();
   const { isPhone, isWide } = useBreakpoint();
   const csvExport = useCsvExport();
-  const { pickFile, isReading, refusal } = useFilePicker({
+  const { pickFile, isReading, refusal, kindConflict } = useFilePicker({
     stores,
     store,
     kind,
@@ -145,6 +146,9 @@ export default function FileStep({
           </>
         )}
       </ScrollView>
+      {kindConflict && (
+        <KindConflictDialog {...kindConflict} onChoose={onLoad} />
+      )}
     </StepCard>
   );
 }

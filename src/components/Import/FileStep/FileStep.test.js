@@ -92,3 +92,20 @@ test('the template follows the kind of data', async () => {
     text: expect.stringContaining('receiptNo,time,total'),
   });
 });
+
+describe('a POS file that is chosen as traffic', () => {
+  const lines = ['receipt,time,total', 'R1,2027-01-08 10:00,1200'];
+
+  test.each([
+    ['POS', 'pos'],
+    ['Traffic', 'traffic'],
+  ])('is imported as the answer "%s" says', async (answer, expectedKind) => {
+    const { chooseFile, getRequests } = await openImport();
+    await chooseFile(lines);
+
+    await pressControl(answer);
+    await pressControl('Import 1 row');
+
+    expect(getRequests()).toMatchObject([{ kind: expectedKind }]);
+  });
+});

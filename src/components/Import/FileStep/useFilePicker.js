@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { CsvError } from '@/csv/CsvError';
+import { detectKind } from '@/csv/detectKind';
 import { proposeFields } from '@/csv/proposeFields';
 import { checkFileSize, readTable } from '@/csv/readTable';
 import { useAction } from '@/hooks/useAction';
@@ -27,24 +28,31 @@ import { loadMapping } from '@/store/imports/savedMappings';
  * @property {Choices} initialChoices
  */
 
-/** Picks and reads a CSV file, and passes an `ImportFile` to `onLoad`. */
+/**
+ * Picks and reads a CSV file, and passes an `ImportFile` to `onLoad`. A file whose headers
+ * contradict `kind` is returned as `kindConflict` instead, prepared once as each kind.
+ */
 export function useFilePicker({ stores, store, kind, onLoad }) {
   const dispatch = useDispatch();
   const { documents } = useServices();
   const [refusal, setRefusal] = useState(null);
+  const [kindConflict, setKindConflict] = useState(null);
 
-  async function loadFile(pickedDocument) {
+  async function readDocumentTable(pickedDocument) {
     checkFileSize(pickedDocument.size);
     const bytes = await documents.readDocument(pickedDocument).catch(() => {
       throw new CsvError('unreadableFile');
     });
-    const table = await readTable(bytes);
+    return readTable(bytes);
+  }
+
+  async function prepareFile(name, table, fileKind) {
     const areaNames = await dispatch(fetchAreaNames(store.id));
-    const proposedFields = await proposeFields(table, kind, areaNames);
-    const savedMapping = await loadMapping({ store, kind, table });
+    const proposedFields = await proposeFields(table, fileKind, areaNames);
+    const savedMapping = await loadMapping({ store, kind: fileKind, table });
     return {
-      name: pickedDocument.name,
-      kind,
+      name,
+      kind: fileKind,
       store,
       stores,
       areaNames,
@@ -60,6 +68,19 @@ export function useFilePicker({ stores, store, kind, onLoad }) {
     };
   }
 
+  async function loadFile(pickedDocument) {
+    const table = await readDocumentTable(pickedDocument);
+    const file = await prepareFile(pickedDocument.name, table, kind);
+    const detectedKind = detectKind(table.headers) ?? kind;
+    // A saved mapping shows that such a file was imported as `kind` before.
+    if (detectedKind === kind || file.savedMapping) {
+      onLoad(file);
+    } else {
+      const detectedFile = await prepareFile(file.name, table, detectedKind);
+      setKindConflict({ file, detectedFile });
+    }
+  }
+
   const action = useAction(async () => {
     const pickedDocument = await documents.pickDocument('csv');
     if (!pickedDocument) {
@@ -67,7 +88,7 @@ export function useFilePicker({ stores, store, kind, onLoad }) {
     }
     setRefusal(null);
     try {
-      onLoad(await loadFile(pickedDocument));
+      await loadFile(pickedDocument);
     } catch (error) {
       if (!(error instanceof CsvError)) {
         throw error;
@@ -76,5 +97,10 @@ export function useFilePicker({ stores, store, kind, onLoad }) {
     }
   });
 
-  return { pickFile: action.run, isReading: action.isRunning, refusal };
+  return {
+    pickFile: action.run,
+    isReading: action.isRunning,
+    refusal,
+    kindConflict,
+  };
 }

@@ -35,9 +35,7 @@ export default function HistoryRow({ job, isSelected, onPress }) {
   const { timeZone } = store;
   const timeText =
     getLocalDate(job.createdAt, timeZone) === getLocalDate(now, timeZone)
-      ? t('import.history.today', {
-          time: format.time(job.createdAt, timeZone),
-        })
+      ? format.age(job.createdAt, now)
       : format.dateTime(job.createdAt, timeZone, 'medium');
 
   return (

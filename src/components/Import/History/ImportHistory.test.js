@@ -31,7 +31,7 @@ test('a finished import joins the history', async () => {
 
   await pressControl('Import 1 row');
 
-  expect(screen.getByText('Today, 15:40 · March export.csv')).toBeOnTheScreen();
+  expect(screen.getByText('just now · March export.csv')).toBeOnTheScreen();
 });
 
 test('a failed import says that nothing was saved', async () => {
@@ -71,4 +71,23 @@ test('earlier imports load on request', async () => {
   await pressControl('Show earlier imports');
 
   expect(screen.getAllByText('1 accepted, 0 rejected')).toHaveLength(21);
+});
+
+test('the dates of a wrong import are deleted from its result', async () => {
+  const { api } = await openImport({
+    importJobs: [buildImportJob()],
+    trafficDates: ['2027-01-07'],
+  });
+  await pressControl(/^Harbor Mall · Traffic/);
+
+  await pressControl('Wrong file? Delete these dates');
+  await pressControl('Delete traffic');
+  await pressControl('Delete');
+
+  expect(api.deleteRecords.mock.lastCall[0]).toMatchObject({
+    id: 'store-1',
+    kind: 'traffic',
+    from: '2027-01-07',
+    to: '2027-01-08',
+  });
 });

@@ -183,3 +183,13 @@ describe('the next file with the same headers', () => {
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
   });
 });
+
+test('a fractional visitor count in the first row is a warning', async () => {
+  const { chooseFile } = await openImport();
+
+  await chooseFile(['time,total', '2027-01-08,20.50']);
+
+  expect(
+    screen.getByText('Row 2: This must be a whole number, 0 or more'),
+  ).toBeOnTheScreen();
+});

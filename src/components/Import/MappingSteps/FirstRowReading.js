@@ -3,6 +3,7 @@ import { Note } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
 
 const TIMESTAMP = /^(.{10})(?:T(.{5}):\d\d(Z)?(.*))?$/;
+const COUNT = /^\d+$/;
 
 function formatTimestamp(format, timestamp) {
   const [, date, time, utcMarker, offset] = TIMESTAMP.exec(timestamp);
@@ -11,19 +12,30 @@ function formatTimestamp(format, timestamp) {
   return time ? `${dateText}, ${format.clockTime(time)}${zone}` : dateText;
 }
 
+function findErrorCode({ parseError, periodStart, time, visitorsIn }) {
+  if (parseError) {
+    return parseError;
+  }
+  if (!periodStart && !time) {
+    return 'missingValue';
+  }
+  return visitorsIn && !COUNT.test(visitorsIn) ? 'invalidCount' : null;
+}
+
 /** Spells out a converted `row`, so that a wrong column or format shows before the import. */
 export default function FirstRowReading({ row, currency, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   const timestamp = row.periodStart ?? row.time;
   const amount = row.total ?? row.amount;
+  const errorCode = findErrorCode(row);
 
-  if (row.parseError || !timestamp) {
+  if (errorCode) {
     return (
       <Note tone="warning" style={style}>
         {t('import.columns.unreadable', {
           rowNumber: row.row,
-          reason: t(`import.reasons.${row.parseError ?? 'missingValue'}`),
+          reason: t(`import.reasons.${errorCode}`),
         })}
       </Note>
     );

@@ -7,6 +7,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useCsvExport } from '@/hooks/useCsvExport';
 import { useFormat } from '@/hooks/useFormat';
 import { useJobStore } from '../useJobStore';
+import DeleteDatesLink from './DeleteDatesLink';
 import { describeRowError, listExportRows } from './rejectedRows';
 import ResultSummary from './ResultSummary';
 import { useRejectionColumns } from './useRejectionColumns';
@@ -21,7 +22,8 @@ export default function JobResult({ job, source, omittedRowCount }) {
   const { cardPadding } = useBreakpoint();
   const csvExport = useCsvExport();
   const columns = useRejectionColumns();
-  const storeName = useJobStore(job)?.name;
+  const store = useJobStore(job);
+  const storeName = store?.name;
   const [pageCount, setPageCount] = useState(1);
   const listedErrors = useMemo(
     () => job.errors.slice(0, pageCount * PAGE_SIZE),
@@ -51,7 +53,11 @@ export default function JobResult({ job, source, omittedRowCount }) {
         jobs={[job]}
         message={message}
         omittedRowCount={omittedRowCount}
-      />
+      >
+        {job.status === 'done' && store && (
+          <DeleteDatesLink job={job} store={store} />
+        )}
+      </ResultSummary>
       {job.errors.length > 0 && (
         <>
           <View style={{ paddingHorizontal: cardPadding }}>

@@ -91,7 +91,12 @@ function RowCounts({ jobs, omittedRowCount }) {
 }
 
 /** The outcome of finished `jobs`. `omittedRowCount` counts the rows that the user left out. */
-export default function ResultSummary({ jobs, message, omittedRowCount = 0 }) {
+export default function ResultSummary({
+  jobs,
+  message,
+  omittedRowCount = 0,
+  children,
+}) {
   const { t } = useTranslation();
   const isDone = jobs.some(job => job.status === 'done');
   const refundCount = sumBy(jobs, 'refundCount');
@@ -130,6 +135,7 @@ export default function ResultSummary({ jobs, message, omittedRowCount = 0 }) {
           {t('import.result.areaOnly')}
         </Note>
       )}
+      {children}
     </CardSection>
   );
 }

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   DateTimeField,
+  Dialog,
   Note,
+  OfflineNote,
   QueryView,
   Row,
   SegmentedControl,
@@ -18,10 +20,15 @@ import { KINDS } from './feeds';
 import styles from './styles';
 
 /** Deletes a store's traffic or receipts for a date range, after a confirmation with their count. */
-export default function DeleteRecordsForm({ store, onClose }) {
+export default function DeleteRecordsDialog({
+  store,
+  initialKind = KINDS[0],
+  initialRange,
+  onClose,
+}) {
   const { t } = useTranslation();
-  const [kind, setKind] = useState(KINDS[0]);
-  const [range, setRange] = useState({ from: store.to, to: store.to });
+  const [kind, setKind] = useState(initialKind);
+  const [range, setRange] = useState(initialRange);
   const confirmation = useDisclosure();
   const query = useGetRecordSummaryQuery(
     { id: store.id, ...range },
@@ -41,7 +48,8 @@ export default function DeleteRecordsForm({ store, onClose }) {
   );
 
   return (
-    <>
+    <Dialog title={t('dataHealth.deleteData')} onClose={onClose}>
+      <OfflineNote />
       <Text color="textMuted">
         {t('dataHealth.deleteIntro', { name: store.name })}
       </Text>
@@ -99,6 +107,6 @@ export default function DeleteRecordsForm({ store, onClose }) {
           onClose={confirmation.close}
         />
       )}
-    </>
+    </Dialog>
   );
 }
