@@ -17,6 +17,7 @@ import { useListEventsQuery } from '@/store/events/eventsApi';
 import { filterBySearch } from '@/utils/search';
 import EventEffectPanel from '../EventEffect/EventEffectPanel';
 import EventFormDialog from '../EventForm/EventFormDialog';
+import NoStores from '../StoreList/NoStores';
 import EventList from './EventList';
 import EventsToolbar from './EventsToolbar';
 
@@ -68,17 +69,18 @@ export default function Events() {
   }
 
   function renderContent() {
+    if (!hasEvents && !hasStores) {
+      return <NoStores />;
+    }
     if (!hasEvents) {
       return (
         <EmptyState
           icon="calendar-star"
           tone="primary"
           title={t('events.emptyTitle')}
-          message={t(
-            hasStores ? 'events.emptyMessage' : 'events.noStoresMessage',
-          )}
+          message={t('events.emptyMessage')}
         >
-          {hasStores && <Button {...addButtonProps} />}
+          <Button {...addButtonProps} />
         </EmptyState>
       );
     }

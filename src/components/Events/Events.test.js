@@ -121,3 +121,11 @@ test('an event cannot be added offline', async () => {
 
   expect(screen.getByRole('button', { name: 'New event' })).toBeDisabled();
 });
+
+test('an admin without stores is led to add one', async () => {
+  await openEvents({ stores: [], events: [] });
+
+  await pressControl('Add store');
+
+  expect(screen.getByLabelText('Store name')).toBeOnTheScreen();
+});

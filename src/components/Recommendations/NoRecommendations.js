@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, EmptyState, Note } from '@/common';
 import { filtersChanged, selectFilters } from '@/store/filters/filtersSlice';
+import NoStores from '../StoreList/NoStores';
 
 const SUGGESTED_RANGE = { preset: 'last28Days' };
 
@@ -34,14 +35,7 @@ export default function NoRecommendations({
     );
   }
   if (skippedStoreCount === 0) {
-    return (
-      <EmptyState
-        icon="lightbulb-on-outline"
-        tone="primary"
-        title={t('tips.noStoresTitle')}
-        message={t('tips.noStoresMessage')}
-      />
-    );
+    return <NoStores />;
   }
   return (
     <EmptyState

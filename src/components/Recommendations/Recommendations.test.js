@@ -183,7 +183,7 @@ test.each([
     { evaluatedStoreCount: 0, skippedStoreCount: 1 },
   ],
   ['Nothing to report', { evaluatedStoreCount: 1, skippedStoreCount: 0 }],
-  ['No recommendations yet', { evaluatedStoreCount: 0, skippedStoreCount: 0 }],
+  ['Add your first store', { evaluatedStoreCount: 0, skippedStoreCount: 0 }],
 ])('a page without tips says "%s"', async (expectedTitle, counts) => {
   await openTips(counts);
 
