@@ -49,3 +49,20 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test('a single store is not highlighted as the fastest growing', async () => {
+  const item = buildRankingItem('Soho', { totals: { traffic: 10 } });
+  const highlight = {
+    kind: 'fastestGrowth',
+    storeId: item.storeId,
+    name: item.name,
+    metric: 'traffic',
+    value: 5,
+  };
+
+  await openAnalytics('Ranking', {
+    ranking: { items: [item], highlights: [highlight] },
+  });
+
+  expect(screen.getAllByText('Soho')).toHaveLength(1);
+});

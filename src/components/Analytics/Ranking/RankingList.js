@@ -129,7 +129,7 @@ export default function RankingList({ query, ranking, order, onSort }) {
                   : summary.incompleteDayCount
               }
             />
-            {highlights.length > 0 && (
+            {ranking.items.length > 1 && highlights.length > 0 && (
               <Highlights
                 highlights={highlights}
                 currency={ranking.currency}
