@@ -26,13 +26,13 @@ const schema = z.object({
   password: newPasswordSchema,
 });
 
-export default function CreateOrganisation() {
+/** The route's params are the `hostname` and `email` that were typed on Sign-in. */
+export default function CreateOrganisation({ route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const form = useSchemaForm(schema, {
     name: '',
-    hostname: '',
-    email: '',
+    ...route.params,
     password: '',
   });
   const [createOrganisation] = useCreateOrganisationMutation();

@@ -95,7 +95,7 @@ export default function SignIn({ navigation }) {
         <TextLink
           icon="domain-plus"
           label={t('createOrganisation.title')}
-          onPress={() => navigation.navigate(ROUTES.createOrganisation)}
+          onPress={() => openWithAccount(ROUTES.createOrganisation)}
         />
         <TextLink
           icon="ticket-confirmation-outline"

@@ -74,3 +74,14 @@ test.each([
     screen.getByText(`Too many attempts. Try again in ${expectedDelay}.`),
   ).toBeOnTheScreen();
 });
+
+test('a hostname that was not found is proposed for a new organisation', async () => {
+  await renderApp({ isSignedIn: false });
+  await signIn({ hostname: 'north-shops' });
+
+  await pressControl('Create organisation');
+
+  expect(screen.getByLabelText('Subscription hostname')).toHaveDisplayValue(
+    'north-shops',
+  );
+});
