@@ -7,7 +7,6 @@ const Metro = require('metro');
 const { listenOnLoopback } = require('./network');
 const { PROJECT_DIRECTORY } = require('./paths');
 
-const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web&dev=true';
 const PAGE_PATH = path.join(PROJECT_DIRECTORY, 'dev/preview/index.html');
 
 const errorReporter = {
@@ -18,18 +17,19 @@ const errorReporter = {
   },
 };
 
-function renderPage(apiUrl) {
+function renderPage(apiUrl, bundlePath) {
   return fs
     .readFileSync(PAGE_PATH, 'utf8')
     .replace('%API_URL%', apiUrl)
-    .replace('%BUNDLE_PATH%', BUNDLE_PATH);
+    .replace('%BUNDLE_PATH%', bundlePath);
 }
 
 function sendText(response, mediaType, body) {
   response.setHeader('Content-Type', `${mediaType}; charset=utf-8`).end(body);
 }
 
-async function servePreview({ port, url, apiUrl, watch }) {
+async function servePreview({ port, url, apiUrl, watch, isRelease }) {
+  const bundlePath = `/dev/preview/index.bundle?platform=web&dev=${!isRelease}`;
   const config = await Metro.loadConfig({ cwd: PROJECT_DIRECTORY });
   const metro = await Metro.runMetro(
     { ...config, reporter: errorReporter },
@@ -39,8 +39,8 @@ async function servePreview({ port, url, apiUrl, watch }) {
 
   const server = http.createServer((request, response) => {
     if (request.url.split('?')[0] === '/') {
-      sendText(response, 'text/html', renderPage(apiUrl));
-    } else if (request.url === BUNDLE_PATH && cachedBundle) {
+      sendText(response, 'text/html', renderPage(apiUrl, bundlePath));
+    } else if (request.url === bundlePath && cachedBundle) {
       sendText(response, 'text/javascript', cachedBundle);
     } else {
       metro.processRequest(request, response, error =>
@@ -50,7 +50,7 @@ async function servePreview({ port, url, apiUrl, watch }) {
   });
   await listenOnLoopback(server, port);
 
-  const { status, data } = await axios.get(url + BUNDLE_PATH, {
+  const { status, data } = await axios.get(url + bundlePath, {
     proxy: false,
     responseType: 'arraybuffer',
     validateStatus: null,

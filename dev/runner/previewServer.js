@@ -6,11 +6,12 @@ const { superviseProcess } = require('./superviseProcess');
 /**
  * Serves the preview from a child process, because Metro blocks its event loop for seconds.
  * With `watch`, a reload picks up edits; without it, the bundle is built once.
+ * `isRelease` builds it without React's development checks.
  */
-function startPreviewServer({ port, apiUrl, watch }) {
+function startPreviewServer({ port, apiUrl, watch, isRelease }) {
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const previewProcess = fork(require.resolve('./previewProcess'), [
-    JSON.stringify({ port, url, apiUrl, watch }),
+    JSON.stringify({ port, url, apiUrl, watch, isRelease }),
   ]);
   const firstMessage = once(previewProcess, 'message');
   const { rejectOnExit, stop } = superviseProcess(previewProcess, 'Metro');

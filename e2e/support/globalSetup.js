@@ -50,7 +50,7 @@ async function createStorage(cleanups) {
   };
 }
 
-async function startServices(cleanups) {
+async function startServices(cleanups, { isRelease }) {
   await waitForAll([
     checkGo(),
     checkPostgres(MAINTENANCE_URL, 'TEST_DATABASE_URL'),
@@ -71,6 +71,7 @@ async function startServices(cleanups) {
     port: await findFreePort(),
     apiUrl,
     watch: false,
+    isRelease,
   });
   cleanups.add(preview.stop);
 
@@ -94,10 +95,10 @@ async function startServices(cleanups) {
 }
 
 /** Starts the services of one test run and returns the function that tears them down. */
-module.exports = async function setUpTestRun() {
+module.exports = async function setUpTestRun(config) {
   const cleanups = createCleanupStack();
   try {
-    await startServices(cleanups);
+    await startServices(cleanups, config.metadata);
   } catch (error) {
     await cleanups.runAll();
     throw error;
