@@ -19,3 +19,8 @@ func NewArray[T any](elements []T) any {
 	dimension := pgtype.ArrayDimension{Length: int32(len(elements)), LowerBound: 1}
 	return pgtype.Array[T]{Elements: elements, Dims: []pgtype.ArrayDimension{dimension}, Valid: true}
 }
+
+// NewColumn returns one value per record as an array parameter for unnest.
+func NewColumn[Record, Value any](records []Record, getValue func(Record) Value) any {
+	return NewArray(lo.Map(records, func(record Record, _ int) Value { return getValue(record) }))
+}

@@ -1,8 +1,11 @@
 package rollup
 
 import (
+	"cmp"
 	"encoding/binary"
 	"slices"
+
+	"github.com/samber/lo"
 
 	"floorsight/server/internal/calendar"
 )
@@ -27,32 +30,66 @@ func (b Bucket) GetHour() int {
 	return b.StartMinute / calendar.MinutesPerHour
 }
 
-// quarterHourKeySQL identifies a raw record's bucket within its local date.
-const quarterHourKeySQL = `floor(date_part('epoch', local_time::time) / 900)::integer * 15 AS start_minute,
-	local_time - (recorded_at AT TIME ZONE INTERVAL '0') AS utc_offset`
+// addToBuckets adds addend to the bucket of durationMinutes that contains its start.
+func addToBuckets(buckets []Bucket, durationMinutes int, addend Bucket) []Bucket {
+	addend.StartMinute -= addend.StartMinute % durationMinutes
+	for index := range buckets {
+		if sum := &buckets[index]; sum.StartMinute == addend.StartMinute && sum.UTCOffsetMinutes == addend.UTCOffsetMinutes {
+			sum.HasTraffic = sum.HasTraffic || addend.HasTraffic
+			sum.Visitors += addend.Visitors
+			sum.DwellVisitors += addend.DwellVisitors
+			sum.DwellMs += addend.DwellMs
+			sum.Transactions += addend.Transactions
+			sum.SalesThousandths += addend.SalesThousandths
+			return buckets
+		}
+	}
+	return append(buckets, addend)
+}
 
-// encodeBucketsSQL aggregates buckets into one bytea of fixed-width, big-endian records. A
+func sumHours(quarterHours []Bucket) (hours []Bucket) {
+	for _, quarterHour := range quarterHours {
+		hours = addToBuckets(hours, calendar.MinutesPerHour, quarterHour)
+	}
+	return hours
+}
+
+// encodeBuckets sorts buckets chronologically and returns them as a sequence of varints. A
 // chain-wide report reads some 100,000 buckets, which is several times slower as rows or arrays.
-const encodeBucketsSQL = `string_agg(
-	int2send(start_minute::smallint) || int2send((date_part('epoch', utc_offset) / 60)::smallint)
-	|| boolsend(has_traffic) || int8send(visitors) || int8send(dwell_visitors) || int8send(dwell_ms)
-	|| int4send(transactions) || int8send(sales_thousandths),
-	'' ORDER BY start_minute, utc_offset DESC)`
+func encodeBuckets(buckets []Bucket) []byte {
+	slices.SortFunc(buckets, func(left, right Bucket) int {
+		return cmp.Or(left.GetHour()-right.GetHour(), right.UTCOffsetMinutes-left.UTCOffsetMinutes, left.StartMinute-right.StartMinute)
+	})
+	var encoded []byte
+	for _, bucket := range buckets {
+		for _, value := range [...]int64{
+			int64(bucket.StartMinute), int64(bucket.UTCOffsetMinutes), lo.Ternary[int64](bucket.HasTraffic, 1, 0),
+			bucket.Visitors, bucket.DwellVisitors, bucket.DwellMs, bucket.Transactions, bucket.SalesThousandths,
+		} {
+			encoded = binary.AppendVarint(encoded, value)
+		}
+	}
+	return encoded
+}
 
-const encodedBucketSize = 41
-
-// appendBuckets decodes the result of encodeBucketsSQL and appends it to buckets.
+// appendBuckets decodes the result of encodeBuckets and appends it to buckets.
 func appendBuckets(buckets []Bucket, encoded []byte) []Bucket {
-	for record := range slices.Chunk(encoded, encodedBucketSize) {
+	readValue := func() int64 {
+		value, size := binary.Varint(encoded)
+		// size is 0 for a truncated value, which must not loop forever.
+		encoded = encoded[max(size, 1):]
+		return value
+	}
+	for len(encoded) > 0 {
 		buckets = append(buckets, Bucket{
-			StartMinute:      int(binary.BigEndian.Uint16(record[0:2])),
-			UTCOffsetMinutes: int(int16(binary.BigEndian.Uint16(record[2:4]))),
-			HasTraffic:       record[4] != 0,
-			Visitors:         int64(binary.BigEndian.Uint64(record[5:13])),
-			DwellVisitors:    int64(binary.BigEndian.Uint64(record[13:21])),
-			DwellMs:          int64(binary.BigEndian.Uint64(record[21:29])),
-			Transactions:     int64(binary.BigEndian.Uint32(record[29:33])),
-			SalesThousandths: int64(binary.BigEndian.Uint64(record[33:41])),
+			StartMinute:      int(readValue()),
+			UTCOffsetMinutes: int(readValue()),
+			HasTraffic:       readValue() != 0,
+			Visitors:         readValue(),
+			DwellVisitors:    readValue(),
+			DwellMs:          readValue(),
+			Transactions:     readValue(),
+			SalesThousandths: readValue(),
 		})
 	}
 	return buckets

@@ -3,6 +3,8 @@ package rollup
 import (
 	"strings"
 
+	"github.com/samber/lo"
+
 	"floorsight/server/internal/figure"
 )
 
@@ -23,11 +25,16 @@ var (
 	sumAggregatesSQL = "sum(" + strings.Join(sumColumns, ")::bigint, sum(") + ")::bigint"
 )
 
-// listScanTargets returns keyTargets followed by the fields of sums in the order of sumColumns.
-func listScanTargets(sums *figure.Sums, keyTargets ...any) []any {
-	return append(keyTargets,
+// listSumFields returns the fields of sums in the order of sumColumns.
+func listSumFields(sums *figure.Sums) []*int64 {
+	return []*int64{
 		&sums.TrafficDayCount, &sums.Visitors, &sums.DwellVisitors, &sums.DwellMs,
 		&sums.ReceiptDayCount, &sums.Transactions, &sums.SalesThousandths,
 		&sums.CompleteVisitors, &sums.CompleteTransactions, &sums.CompleteSalesThousandths, &sums.IncompleteDayCount,
-	)
+	}
+}
+
+// listScanTargets returns keyTargets followed by the fields of sums.
+func listScanTargets(sums *figure.Sums, keyTargets ...any) []any {
+	return append(keyTargets, lo.ToAnySlice(listSumFields(sums))...)
 }

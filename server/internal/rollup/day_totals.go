@@ -26,9 +26,9 @@ func ReadDayTotals(ctx context.Context, db *gorm.DB, keys []StoreDate) (map[Stor
 	query := db.WithContext(ctx).Raw(`
 		SELECT store_id, start_date,
 			CASE WHEN traffic_day_count > 0 THEN visitors END, CASE WHEN receipt_day_count > 0 THEN sales_thousandths END
-		FROM unnest(?::uuid[], ?::date[]) AS request (store_id, start_date)
-		JOIN store_metrics USING (store_id, start_date)
-		WHERE granularity = 'day'`, database.NewArray(storeIDs), database.NewArray(dates))
+		FROM unnest(?::uuid[], ?::date[]) AS request (id, local_date), LATERAL (
+			SELECT * FROM store_metrics WHERE store_id = id AND granularity = 'day' AND start_date = local_date OFFSET 0
+		) AS day`, database.NewArray(storeIDs), database.NewArray(dates))
 	var key StoreDate
 	var totals DayTotals
 	targets := []any{&key.StoreID, &key.Date, &totals.Visitors, &totals.SalesThousandths}

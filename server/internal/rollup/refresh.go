@@ -22,42 +22,13 @@ const quantityAggregatesSQL = `sum(visitors)::bigint AS visitors, sum(dwell_visi
 	sum(dwell_ms)::bigint AS dwell_ms, sum(transactions)::integer AS transactions,
 	sum(sales_thousandths)::bigint AS sales_thousandths`
 
-const bucketAggregatesSQL = `bool_or(has_traffic) AS has_traffic, ` + quantityAggregatesSQL + `,
-	max(last_traffic_at) AS last_traffic_at, max(last_receipt_at) AS last_receipt_at`
-
-// daySumsSQL derives sumColumns from one day's quantities, has_traffic and has_receipts.
+// daySumsSQL derives sumColumns from an area-day's quantities, has_traffic and has_receipts.
 const daySumsSQL = `has_traffic::integer, visitors, dwell_visitors, dwell_ms,
 	has_receipts::integer, transactions, sales_thousandths,
 	CASE WHEN has_receipts THEN visitors ELSE 0 END,
 	CASE WHEN visitors > 0 THEN transactions ELSE 0 END,
 	CASE WHEN visitors > 0 THEN sales_thousandths ELSE 0 END,
 	((visitors > 0) <> has_receipts)::integer`
-
-var insertStoreDaysSQL = `
-	WITH quarter_hours AS (
-		SELECT local_time::date AS local_date, ` + quarterHourKeySQL + `,
-			bool_or(is_traffic) AS has_traffic, ` + quantityAggregatesSQL + `,
-			max(recorded_at) FILTER (WHERE is_traffic) AS last_traffic_at,
-			max(recorded_at) FILTER (WHERE NOT is_traffic) AS last_receipt_at
-		FROM ` + changedRecordsSQL + ` AND (area_id IS NULL OR NOT is_traffic)
-		GROUP BY 1, 2, 3
-	), hours AS (
-		SELECT local_date, start_minute / 60 * 60 AS start_minute, utc_offset, ` + bucketAggregatesSQL + `,
-			` + encodeBucketsSQL + ` AS quarter_hour_buckets
-		FROM quarter_hours
-		GROUP BY 1, 2, 3
-	), days AS (
-		SELECT local_date, sum(transactions) > 0 AS has_receipts, ` + bucketAggregatesSQL + `,
-			string_agg(quarter_hour_buckets, '' ORDER BY start_minute, utc_offset DESC) AS quarter_hour_buckets,
-			` + encodeBucketsSQL + ` AS hour_buckets
-		FROM hours
-		GROUP BY local_date
-	), intraday AS (
-		INSERT INTO intraday_metrics (store_id, local_date, last_traffic_at, last_receipt_at, quarter_hours, hours)
-		SELECT @storeID, local_date, last_traffic_at, last_receipt_at, quarter_hour_buckets, hour_buckets FROM days
-	)
-	INSERT INTO store_metrics (store_id, granularity, start_date, ` + sumColumnsSQL + `)
-	SELECT @storeID, 'day', local_date, ` + daySumsSQL + ` FROM days`
 
 var insertAreaDaysSQL = `
 	WITH days AS (
@@ -72,12 +43,14 @@ var insertAreaDaysSQL = `
 	SELECT @storeID, area_id, 'day', local_date, ` + daySumsSQL + `
 	FROM (SELECT *, local_date IN (SELECT start_date FROM receipt_dates) AS has_receipts FROM days) AS days`
 
-// refreshStatements run in this order: each insert reads the rows of an earlier one.
-var refreshStatements = []string{
+var deleteStatements = []string{
 	"DELETE FROM intraday_metrics WHERE store_id = @storeID AND local_date = ANY(@dates)",
 	buildDeletePeriodsSQL(storeTable),
 	buildDeletePeriodsSQL(areaTable),
-	insertStoreDaysSQL,
+}
+
+// insertStatements run in this order, after the store's days are inserted: each reads earlier rows.
+var insertStatements = []string{
 	insertAreaDaysSQL,
 	buildInsertPeriodsSQL(storeTable, "store_id"),
 	buildInsertPeriodsSQL(areaTable, "store_id, area_id"),
@@ -124,9 +97,33 @@ func RefreshDates(ctx context.Context, tx *gorm.DB, storeID uuid.UUID, dates []c
 		"weekStarts":  database.NewArray(listPeriodStarts(dates, calendar.Week)),
 		"monthStarts": database.NewArray(listPeriodStarts(dates, calendar.Month)),
 	}
-	for _, statement := range refreshStatements {
-		if err := tx.WithContext(ctx).Exec(statement, parameters).Error; err != nil {
-			return fmt.Errorf("refresh rollups: %w", err)
+	if err := replaceRows(tx.WithContext(ctx), storeID, parameters); err != nil {
+		return fmt.Errorf("refresh rollups: %w", err)
+	}
+	return nil
+}
+
+func replaceRows(tx *gorm.DB, storeID uuid.UUID, parameters map[string]any) error {
+	if err := execStatements(tx, deleteStatements, parameters); err != nil {
+		return err
+	}
+	days, err := sumStoreDays(tx, parameters)
+	if err != nil {
+		return err
+	}
+	if err := insertIntradayRows(tx, storeID, days); err != nil {
+		return err
+	}
+	if err := insertDailyRows(tx, storeID, days); err != nil {
+		return err
+	}
+	return execStatements(tx, insertStatements, parameters)
+}
+
+func execStatements(tx *gorm.DB, statements []string, parameters map[string]any) error {
+	for _, statement := range statements {
+		if err := tx.Exec(statement, parameters).Error; err != nil {
+			return err
 		}
 	}
 	return nil
