@@ -33,7 +33,7 @@ CREATE TABLE import_payloads (
     job_id    uuid PRIMARY KEY REFERENCES import_jobs ON DELETE CASCADE,
     rows_json bytea NOT NULL
 );
--- The value lives for about a second, so compressing it only costs time.
+-- The server has compressed the value already.
 ALTER TABLE import_payloads ALTER rows_json SET STORAGE EXTERNAL;
 
 CREATE TABLE api_keys (

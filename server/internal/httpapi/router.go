@@ -62,6 +62,7 @@ func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) 
 	}
 
 	router := echo.New()
+	router.JSONSerializer = jsonSerializer{}
 	router.HTTPErrorHandler = writeError
 	router.IPExtractor = newIPExtractor(settings.TrustedProxies)
 	// logRequests writes the error responses, so compression encloses it.
@@ -73,7 +74,7 @@ func NewRouter(handlers *Handlers, settings config.Config, logger *slog.Logger) 
 	// The validator buffers the body, so authentication and the size limit come first.
 	router.Use(handlers.authenticate(policies), limitBody(policies), validateRequest(document, policies))
 
-	RegisterHandlers(router, NewStrictHandler(handlers, nil))
+	RegisterHandlers(router, NewStrictHandler(handlers, []StrictMiddlewareFunc{limitConcurrentReads(policies)}))
 	handlers.registerFileRoutes(router)
 	router.GET("/live", handlers.connectLiveUpdates)
 	return router, nil

@@ -21,7 +21,7 @@ const (
 	maxFileNameLength = 255
 
 	importWaitTimeout  = 10 * time.Second
-	importPollInterval = 20 * time.Millisecond
+	importPollInterval = 10 * time.Millisecond
 )
 
 // Status is the stage of an import job.
@@ -62,12 +62,6 @@ type ImportJob struct {
 // IsFinished reports whether the job's status is final.
 func (j ImportJob) IsFinished() bool {
 	return j.Status == Done || j.Status == Failed
-}
-
-// importPayload is a row of table import_payloads.
-type importPayload struct {
-	JobID    uuid.UUID `gorm:"primaryKey"`
-	RowsJSON []byte
 }
 
 // ImportInput describes a file to import.

@@ -13,6 +13,7 @@ import (
 
 	"floorsight/server/internal/access"
 	"floorsight/server/internal/apperror"
+	"floorsight/server/internal/database"
 	"floorsight/server/internal/retailstore"
 )
 
@@ -43,7 +44,7 @@ func (s *Service) RunImportTask(ctx context.Context, payload []byte) error {
 	if err != nil {
 		return fmt.Errorf("find import job: %w", err)
 	}
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return s.runImport(ctx, tx, &job) })
+	err = database.RunBulkTransaction(s.DB.WithContext(ctx), func(tx database.BulkTx) error { return s.runImport(ctx, tx, &job) })
 	if isStoreDeleted := apperror.GetCode(err) == "notFound"; isStoreDeleted {
 		return nil
 	}
@@ -94,8 +95,8 @@ func (s *Service) enqueueImport(ctx context.Context, jobID uuid.UUID) error {
 
 // runImport validates and writes the job's rows and stores the result in job. Deleting the
 // payload claims the job: a concurrent task waits for the store's lock and then finds none.
-func (s *Service) runImport(ctx context.Context, tx *gorm.DB, job *ImportJob) error {
-	store, err := retailstore.LockStore(ctx, tx, access.Scope{OrgID: job.OrgID, Role: access.Admin}, job.StoreID)
+func (s *Service) runImport(ctx context.Context, tx database.BulkTx, job *ImportJob) error {
+	store, err := retailstore.LockStore(ctx, tx.DB, access.Scope{OrgID: job.OrgID, Role: access.Admin}, job.StoreID)
 	if err != nil {
 		return err
 	}
@@ -105,7 +106,7 @@ func (s *Service) runImport(ctx context.Context, tx *gorm.DB, job *ImportJob) er
 	}
 
 	s.reportStatus(ctx, job.ID, Validating)
-	records, result, err := validateRows(ctx, tx, store, job.Kind, payload.RowsJSON)
+	records, result, err := validateRows(ctx, tx.DB, store, job.Kind, payload.RowsJSON)
 	if err != nil {
 		return err
 	}

@@ -1,7 +1,6 @@
 package ingest
 
 import (
-	"iter"
 	"slices"
 
 	"github.com/jackc/pgx/v5/pgtype"
@@ -39,11 +38,8 @@ type receiptKey struct {
 	register  string
 }
 
-func parsePOSRows(rules storeRules, rows iter.Seq[*row]) (parsedRows []*posRow) {
-	for source := range rows {
-		parsedRows = append(parsedRows, parsePOSRow(rules, source))
-	}
-	return parsedRows
+func parsePOSRows(rules storeRules, rowsJSON []byte) []*posRow {
+	return parseRows(rowsJSON, func(source *row) *posRow { return parsePOSRow(rules, source) })
 }
 
 func parsePOSRow(rules storeRules, source *row) *posRow {

@@ -1,17 +1,20 @@
 package ingest
 
 import (
-	"iter"
 	"slices"
 	"strconv"
 	"strings"
 
+	"github.com/sourcegraph/conc"
 	"github.com/tidwall/gjson"
 
 	"floorsight/server/internal/apperror"
 )
 
-const maxRowCount = 50_000
+const (
+	maxRowCount    = 50_000
+	parseChunkSize = 2_000
+)
 
 var fieldNames = [...]string{
 	"periodStart", "visitorsIn", "avgDwellSec", "sensor", "area",
@@ -62,18 +65,29 @@ func countRows(rowsJSON []byte) (rowCount int, err error) {
 	return rowCount, nil
 }
 
-// decodeRows decodes an array that countRows accepted. gjson is several times faster than
-// encoding/json here, because it allocates nothing per cell.
-func decodeRows(rowsJSON []byte) iter.Seq[*row] {
-	return func(yield func(*row) bool) {
-		gjson.ParseBytes(rowsJSON).ForEach(func(index, object gjson.Result) bool {
-			return yield(decodeRow(object, int(index.Num)))
+// parseRows calls parse concurrently for each row of an array that countRows accepted, and
+// returns the results in the rows' order. parse must not retain its argument.
+func parseRows[Parsed any](rowsJSON []byte, parse func(*row) Parsed) []Parsed {
+	// gjson is several times faster than encoding/json here, because it allocates nothing per cell.
+	objects := gjson.ParseBytes(rowsJSON).Array()
+	results := make([]Parsed, len(objects))
+	// Unlike sync.WaitGroup, it passes a panic on to the caller, where it fails only this request.
+	var parsers conc.WaitGroup
+	for start := 0; start < len(objects); start += parseChunkSize {
+		parsers.Go(func() {
+			var decoded row
+			for index := start; index < min(start+parseChunkSize, len(objects)); index++ {
+				decoded = decodeRow(objects[index], index)
+				results[index] = parse(&decoded)
+			}
 		})
 	}
+	parsers.Wait()
+	return results
 }
 
-func decodeRow(object gjson.Result, index int) *row {
-	decoded := &row{rowPosition: rowPosition{number: index + 1, index: index}}
+func decodeRow(object gjson.Result, index int) row {
+	decoded := row{rowPosition: rowPosition{number: index + 1, index: index}}
 	for key, value := range object.ForEach {
 		if fieldIndex := slices.Index(fieldNames[:], key.Str); fieldIndex >= 0 {
 			decoded.cells[fieldIndex] = formatCell(value)

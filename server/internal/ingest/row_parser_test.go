@@ -15,8 +15,8 @@ func TestParseAmountAgreesWithExactArithmetic(t *testing.T) {
 	rows := lo.Times(5000, func(int) cells {
 		return cells{"amount": string(lo.Times(1+random.IntN(7), func(int) byte { return alphabet[random.IntN(len(alphabet))] }))}
 	})
-	for source := range createRows(t, rows...) {
-		text, parser := source.getCell("amount"), newRowParser(berlinRules, source)
+	for _, source := range parseRows(createRows(t, rows...), lo.FromPtr) {
+		text, parser := source.getCell("amount"), newRowParser(berlinRules, &source)
 
 		amount := parser.parseAmount("amount")
 

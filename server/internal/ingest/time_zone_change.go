@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/database"
 	"floorsight/server/internal/retailstore"
 	"floorsight/server/internal/rollup"
 )
@@ -55,14 +56,14 @@ func ConvertTimeZone(ctx context.Context, tx *gorm.DB, store retailstore.Store, 
 		if err != nil {
 			return fmt.Errorf("list times of %s: %w", table.name, err)
 		}
-		err = execBulkWrite(tx, table.convertSQL,
-			selectColumn(times, func(stored storedTime) time.Time { return stored.Instant }),
-			selectColumn(times, func(stored storedTime) time.Time { return stored.LocalTime }),
-			selectColumn(times, func(stored storedTime) bool { return stored.HasOffset }),
-			selectColumn(times, func(stored storedTime) time.Time { return stored.convertInstant(previousZone, store.TimeZone) }),
-			selectColumn(times, func(stored storedTime) time.Time { return stored.convertLocalTime(store.TimeZone) }),
+		err = tx.Exec(table.convertSQL,
+			database.NewColumn(times, func(stored storedTime) time.Time { return stored.Instant }),
+			database.NewColumn(times, func(stored storedTime) time.Time { return stored.LocalTime }),
+			database.NewColumn(times, func(stored storedTime) bool { return stored.HasOffset }),
+			database.NewColumn(times, func(stored storedTime) time.Time { return stored.convertInstant(previousZone, store.TimeZone) }),
+			database.NewColumn(times, func(stored storedTime) time.Time { return stored.convertLocalTime(store.TimeZone) }),
 			store.ID,
-		)
+		).Error
 		if err != nil {
 			return fmt.Errorf("convert times of %s: %w", table.name, err)
 		}

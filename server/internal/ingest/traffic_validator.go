@@ -1,8 +1,6 @@
 package ingest
 
 import (
-	"iter"
-
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
@@ -26,30 +24,45 @@ func (r trafficRecord) getKey() trafficKey {
 	return trafficKey{unixMicro: r.instant.UnixMicro(), areaID: r.areaID, sensor: r.sensor}
 }
 
-// validateTraffic returns a record or an error for each row. The records' keys are unique.
-func validateTraffic(rules storeRules, rows iter.Seq[*row]) (trafficRecords, []RowError) {
-	var records trafficRecords
+// trafficRow is a parsed traffic row.
+type trafficRow struct {
+	trafficRecord
+	rowPosition
+	err *RowError
+	// laterTime is the row's second possible time, in the hour that DST repeats.
+	laterTime *recordTime
+}
+
+// validateTraffic returns a record or an error for each row. The records' keys are unique. In
+// the hour that DST repeats, a key's first row takes the earlier instant and its next row the later.
+func validateTraffic(rules storeRules, rowsJSON []byte) (trafficRecords, []RowError) {
+	rows := parseRows(rowsJSON, func(source *row) trafficRow { return parseTrafficRow(rules, source) })
+	records := make(trafficRecords, 0, len(rows))
 	var rowErrors []RowError
-	rowNumbersByKey := map[trafficKey]int{}
+	rowNumbersByKey := make(map[trafficKey]int, len(rows))
 	seenAmbiguousKeys := map[trafficKey]bool{}
-	for source := range rows {
-		record, rowError := parseTrafficRow(rules, source, seenAmbiguousKeys)
-		if earlierRow, ok := rowNumbersByKey[record.getKey()]; ok && rowError == nil {
-			rowError = newRowError(source.rowPosition, RowError{Code: codeDuplicateRecord, Field: "sensor", Value: record.sensor, OtherRow: earlierRow})
+	for _, parsed := range rows {
+		if parsed.laterTime != nil {
+			earlierKey := parsed.getKey()
+			if seenAmbiguousKeys[earlierKey] {
+				parsed.recordTime = *parsed.laterTime
+			}
+			seenAmbiguousKeys[earlierKey] = true
 		}
-		if rowError != nil {
-			rowErrors = append(rowErrors, *rowError)
+		if earlierRow, ok := rowNumbersByKey[parsed.getKey()]; ok && parsed.err == nil {
+			parsed.err = newRowError(parsed.rowPosition, RowError{Code: codeDuplicateRecord, Field: "sensor", Value: parsed.sensor, OtherRow: earlierRow})
+		}
+		if parsed.err != nil {
+			rowErrors = append(rowErrors, *parsed.err)
 			continue
 		}
-		rowNumbersByKey[record.getKey()] = source.number
-		records = append(records, record)
+		rowNumbersByKey[parsed.getKey()] = parsed.number
+		records = append(records, parsed.trafficRecord)
 	}
 	return records, rowErrors
 }
 
-// parseTrafficRow converts one row. In the hour that DST repeats, a key's first row takes
-// the earlier instant and is added to seenAmbiguousKeys; its next row takes the later one.
-func parseTrafficRow(rules storeRules, source *row, seenAmbiguousKeys map[trafficKey]bool) (trafficRecord, *RowError) {
+func parseTrafficRow(rules storeRules, source *row) trafficRow {
 	parser := newRowParser(rules, source)
 	times := parser.parseTimes("periodStart")
 	parser.requireValue("visitorsIn")
@@ -59,17 +72,14 @@ func parseTrafficRow(rules storeRules, source *row, seenAmbiguousKeys map[traffi
 		areaID:     parser.parseArea(),
 		sensor:     parser.parseText("sensor"),
 	}
+	parsed := trafficRow{trafficRecord: record, rowPosition: source.rowPosition, err: parser.err}
 	hasUnknownArea := source.getCell("area") != "" && !record.areaID.Valid
 	if len(times) == 0 || hasUnknownArea {
-		return record, parser.err
+		return parsed
 	}
-	record.recordTime = times[0]
+	parsed.recordTime = times[0]
 	if len(times) > 1 {
-		earlierKey := record.getKey()
-		if seenAmbiguousKeys[earlierKey] {
-			record.recordTime = times[1]
-		}
-		seenAmbiguousKeys[earlierKey] = true
+		parsed.laterTime = &times[1]
 	}
-	return record, parser.err
+	return parsed
 }

@@ -2,6 +2,7 @@ package ingest
 
 import (
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -10,14 +11,15 @@ import (
 	"gorm.io/gorm"
 
 	"floorsight/server/internal/calendar"
+	"floorsight/server/internal/database"
 )
 
-const insertTrafficSQL = `
-INSERT INTO traffic_records (store_id, source, recorded_at, local_time, has_offset, area_id, sensor, visitors_in, avg_dwell_ms)
-SELECT ?::uuid, ?::text, *
-FROM unnest(?::timestamptz[], ?::timestamp[], ?::boolean[], ?::uuid[], ?::text[], ?::integer[], ?::integer[])`
+var trafficColumns = []string{"store_id", "source", "recorded_at", "local_time", "has_offset", "area_id", "sensor", "visitors_in", "avg_dwell_ms"}
 
-const replaceStoredKeySQL = `
+var upsertTrafficSQL = `
+INSERT INTO traffic_records (` + strings.Join(trafficColumns, ", ") + `)
+SELECT ?::uuid, ?::text, *
+FROM unnest(?::timestamptz[], ?::timestamp[], ?::boolean[], ?::uuid[], ?::text[], ?::integer[], ?::integer[])
 ON CONFLICT (store_id, recorded_at, area_id, sensor) DO UPDATE
 SET visitors_in = excluded.visitors_in, avg_dwell_ms = excluded.avg_dwell_ms,
     local_time = excluded.local_time, has_offset = excluded.has_offset, source = excluded.source`
@@ -39,27 +41,48 @@ func (records trafficRecords) hasOnlyAreaTraffic() bool {
 	return lo.EveryBy(records, func(record trafficRecord) bool { return record.areaID.Valid })
 }
 
-func (records trafficRecords) writeRecords(tx *gorm.DB, storeID uuid.UUID, options writeOptions) error {
+func (records trafficRecords) writeRecords(tx database.BulkTx, storeID uuid.UUID, options writeOptions) error {
 	span := getDateSpan(records.listDates())
 	if options.replaceExisting {
-		if err := records.deleteCoveredTraffic(tx, storeID, span); err != nil {
+		if err := records.deleteCoveredTraffic(tx.DB, storeID, span); err != nil {
 			return err
 		}
 	}
-	// ON CONFLICT makes every row's insert slower, so it is left out when no key can be stored.
+	// COPY is faster than an upsert, but fails on a stored key.
 	var hasStoredRecords bool
-	if err := tx.Raw("SELECT EXISTS (?)", selectRecords(tx, storeID, Traffic, span)).Scan(&hasStoredRecords).Error; err != nil {
+	if err := tx.Raw("SELECT EXISTS (?)", selectRecords(tx.DB, storeID, Traffic, span)).Scan(&hasStoredRecords).Error; err != nil {
 		return fmt.Errorf("check for stored traffic records: %w", err)
 	}
-	err := execBulkWrite(tx, insertTrafficSQL+lo.Ternary(hasStoredRecords, replaceStoredKeySQL, ""), storeID, options.source,
-		selectColumn(records, func(record trafficRecord) time.Time { return record.instant }),
-		selectColumn(records, func(record trafficRecord) time.Time { return record.localTime }),
-		selectColumn(records, func(record trafficRecord) bool { return record.hasOffset }),
-		selectColumn(records, func(record trafficRecord) pgtype.UUID { return record.areaID }),
-		selectColumn(records, func(record trafficRecord) string { return record.sensor }),
-		selectColumn(records, func(record trafficRecord) int64 { return record.visitorsIn }),
-		selectColumn(records, func(record trafficRecord) pgtype.Int8 { return record.avgDwellMs }),
-	)
+	if hasStoredRecords {
+		return records.upsertRecords(tx.DB, storeID, options.source)
+	}
+	return records.copyRecords(tx, storeID, options.source)
+}
+
+func (records trafficRecords) copyRecords(tx database.BulkTx, storeID uuid.UUID, source string) error {
+	err := tx.CopyRows("traffic_records", trafficColumns, len(records), func(index int) []any {
+		record := &records[index]
+		return []any{
+			[16]byte(storeID), source, record.instant, record.localTime, record.hasOffset,
+			record.areaID, record.sensor, record.visitorsIn, record.avgDwellMs,
+		}
+	})
+	if err != nil {
+		return fmt.Errorf("insert traffic records: %w", err)
+	}
+	return nil
+}
+
+func (records trafficRecords) upsertRecords(tx *gorm.DB, storeID uuid.UUID, source string) error {
+	err := tx.Exec(upsertTrafficSQL, storeID, source,
+		database.NewColumn(records, func(record trafficRecord) time.Time { return record.instant }),
+		database.NewColumn(records, func(record trafficRecord) time.Time { return record.localTime }),
+		database.NewColumn(records, func(record trafficRecord) bool { return record.hasOffset }),
+		database.NewColumn(records, func(record trafficRecord) pgtype.UUID { return record.areaID }),
+		database.NewColumn(records, func(record trafficRecord) string { return record.sensor }),
+		database.NewColumn(records, func(record trafficRecord) int64 { return record.visitorsIn }),
+		database.NewColumn(records, func(record trafficRecord) pgtype.Int8 { return record.avgDwellMs }),
+	).Error
 	if err != nil {
 		return fmt.Errorf("upsert traffic records: %w", err)
 	}
@@ -77,8 +100,8 @@ func (records trafficRecords) deleteCoveredTraffic(tx *gorm.DB, storeID uuid.UUI
 	})
 	start, end := span.GetInstantBounds()
 	err := tx.Exec(deleteCoveredTrafficSQL,
-		selectColumn(covered, func(key areaDate) time.Time { return key.date.Time() }),
-		selectColumn(covered, func(key areaDate) pgtype.UUID { return key.areaID }),
+		database.NewColumn(covered, func(key areaDate) time.Time { return key.date.Time() }),
+		database.NewColumn(covered, func(key areaDate) pgtype.UUID { return key.areaID }),
 		storeID, start, end,
 	).Error
 	if err != nil {

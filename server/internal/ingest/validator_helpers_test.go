@@ -2,7 +2,6 @@ package ingest
 
 import (
 	"encoding/json"
-	"iter"
 	"testing"
 
 	"github.com/google/uuid"
@@ -32,9 +31,9 @@ func encodeRows(t *testing.T, rows []cells) []byte {
 	return rowsJSON
 }
 
-func createRows(t *testing.T, rows ...cells) iter.Seq[*row] {
+func createRows(t *testing.T, rows ...cells) []byte {
 	t.Helper()
-	return decodeRows(encodeRows(t, rows))
+	return encodeRows(t, rows)
 }
 
 // getCodesByRow maps each rejected row's number to its error code.

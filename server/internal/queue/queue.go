@@ -16,7 +16,7 @@ import (
 const (
 	workerCount = 4
 	// taskCheckInterval bounds how long a new task waits for an idle worker.
-	taskCheckInterval = 50 * time.Millisecond
+	taskCheckInterval = 20 * time.Millisecond
 )
 
 // Handler runs one task. Delivery is at least once, so it must be idempotent.
