@@ -7,17 +7,24 @@ async function openImport(page) {
   await page.getByRole('tab', { name: 'Import' }).click();
 }
 
-/** `content` is a Buffer or an array of lines. */
-async function chooseFile(page, kind, content) {
+async function openFileChooser(page, kind) {
   await page.getByRole('radio', { name: KIND_LABELS[kind] }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose CSV file' }).click();
+  return fileChooser;
+}
+
+/** `content` is a Buffer or an array of lines. */
+async function chooseFile(page, kind, content) {
+  const fileChooser = await openFileChooser(page, kind);
   const buffer = Buffer.isBuffer(content)
     ? content
     : Buffer.from(content.join('\n'));
-  await (
-    await fileChooser
-  ).setFiles({ name: `${kind}.csv`, mimeType: 'text/csv', buffer });
+  await fileChooser.setFiles({
+    name: `${kind}.csv`,
+    mimeType: 'text/csv',
+    buffer,
+  });
 }
 
 async function submitColumns(page) {
@@ -43,6 +50,7 @@ module.exports = {
   chooseFile,
   expectRejectedRows,
   expectRowCounts,
+  openFileChooser,
   openImport,
   submitColumns,
 };
