@@ -1,6 +1,7 @@
 const { setTimeout: sleep } = require('node:timers/promises');
 
 const QUIET_PERIOD_MS = 200;
+const IDLE_TIMEOUT_MS = 60000;
 
 /** Observes and controls the API requests of `page`. */
 async function controlNetwork(page, apiUrl) {
@@ -37,8 +38,16 @@ async function controlNetwork(page, apiUrl) {
     },
     /** Resolves once the page has rendered and no request is pending, stalled ones aside. */
     async waitUntilIdle() {
+      const deadline = Date.now() + IDLE_TIMEOUT_MS;
       let wasBusy;
       do {
+        if (Date.now() > deadline) {
+          const urls = [...pendingRequests].map(request => request.url());
+          pendingRequests.clear();
+          throw new Error(
+            `Requests still pending after ${IDLE_TIMEOUT_MS} ms: ${urls.join(', ')}`,
+          );
+        }
         wasBusy = pendingRequests.size > 0;
         await sleep(QUIET_PERIOD_MS);
         await page.evaluate(

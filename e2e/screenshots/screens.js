@@ -106,6 +106,12 @@ const SCREENS = [
     requires: 'storeName',
     open: pressTabs('tabs.analytics', labelKey),
   })),
+  {
+    name: 'peak-hours-sales',
+    parent: 'peak-hours',
+    isStatic: true,
+    open: pressControls('radio', 'metrics.sales'),
+  },
   { name: 'events', open: pressTabs('tabs.events') },
   {
     name: 'event-effect',

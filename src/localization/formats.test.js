@@ -16,7 +16,7 @@ test.each([
   ['de-DE', 'money', [1234.5, 'EUR'], '1.234,50\u00a0€'],
   ['en-GB', 'compact', [80000, 'EUR'], '€80k'],
   ['en-GB', 'compact', [1250000], '1.3M'],
-  ['de-DE', 'compact', [12500, 'EUR'], '12,5\u00a0Tsd.\u00a0€'],
+  ['de-DE', 'compact', [12500000, 'EUR'], '12,5\u00a0Mio.\u00a0€'],
   ['fr-CH', 'compact', [12500, 'CHF'], '12.5\u00a0k\u00a0CHF'],
   ['de-DE', 'percent', [5.4], '5,4\u00a0%'],
   ['es-MX', 'money', [1234.5, 'MXN'], '$1,234.50'],

@@ -52,7 +52,7 @@ export default function SizeLabel({
       >
         {name}
       </Text>
-      <Text variant="caption" color="onNavy">
+      <Text variant="caption" color="onNavy" style={styles.sizeText}>
         {`${format.percent(rect.w * 100)} × ${format.percent(rect.h * 100)}`}
       </Text>
     </Animated.View>

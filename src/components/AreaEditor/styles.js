@@ -82,6 +82,7 @@ export default StyleSheet.create({
   },
   verticalGuide: { width: 1, height: '100%' },
   horizontalGuide: { width: '100%', height: 1 },
+  sizeText: { flexShrink: 0 },
   sizeLabel: {
     position: 'absolute',
     top: 0,

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 import { Column, DateTimeField, Note, Row, Switch, Text } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -25,7 +26,7 @@ export default function OpeningHoursRow({ day, onChange }) {
     <Row wrap style={[styles.dayRow, { paddingHorizontal: cardPadding }]}>
       <Row gap="md" style={styles.dayStatus}>
         <Text weight="medium" style={styles.weekday}>
-          {weekday}
+          {upperFirst(weekday)}
         </Text>
         <Switch
           label={t('storeSetup.openOn', { weekday })}
