@@ -1,4 +1,5 @@
 require('@babel/register')({ only: ['./src'] });
+const { expect } = require('@playwright/test');
 const { createI18n } = require('../../src/localization/createI18n');
 
 /** Operates the app in `page` by translation keys, so the same steps work in every language. */
@@ -35,9 +36,13 @@ function createAppDriver(page, locale) {
         buffer: Buffer.from(lines.join('\n')),
       });
     },
+    /** One Escape may only lead back to a dialog's previous step. */
     async closeDialog() {
       if (await hasDialog()) {
-        await page.keyboard.press('Escape');
+        await expect(async () => {
+          await page.keyboard.press('Escape');
+          expect(await hasDialog()).toBe(false);
+        }).toPass({ timeout: 10000 });
       }
     },
   };

@@ -25,9 +25,10 @@ export default function HeatMapToolbar({
 
   const rangeChip = (
     <DateRangeChip
+      {...(isPhone && { icon: null })}
       value={range}
       today={today}
-      style={!isWide && styles.fill}
+      style={!isWide && styles.rangeChip}
       onChange={onChangeRange}
     />
   );
@@ -83,7 +84,7 @@ export default function HeatMapToolbar({
     </Row>
   ) : (
     <>
-      <Row>
+      <Row wrap>
         {rangeChip}
         {metricControl}
       </Row>

@@ -18,7 +18,7 @@ export default StyleSheet.create({
   cardContent: { flexGrow: 1, justifyContent: 'space-between', gap: 14 },
   phoneCardContent: { gap: 6 },
   storeName: { flexShrink: 1 },
-  openingBadge: { maxWidth: '60%' },
+  openingBadge: { maxWidth: '55%' },
   noDataBox: {
     flexDirection: 'row',
     flexGrow: 1,
