@@ -39,7 +39,7 @@ test('a tip on a German phone is a German sentence with German numbers', async (
   await createEventWithLift(organisation);
   await openApp();
 
-  await page.getByRole('tab', { name: 'Verwaltung' }).click();
+  await page.getByRole('tab', { name: 'Verwalten' }).click();
   await page.getByRole('tab', { name: 'Regeln' }).click();
   await page
     .getByRole('button', { name: 'Schwelle für „Ereigniseffekt“ bearbeiten' })
@@ -62,7 +62,7 @@ test('an invitation from a German phone is mailed in German', async ({
 }) => {
   const email = `neu@${organisation.hostname}.example`;
 
-  await page.getByRole('tab', { name: 'Verwaltung' }).click();
+  await page.getByRole('tab', { name: 'Verwalten' }).click();
   await page.getByRole('tab', { name: 'Mitglieder' }).click();
   await page.getByRole('button', { name: 'Mitglied einladen' }).click();
   await page.getByRole('textbox', { name: 'E-Mail' }).fill(email);

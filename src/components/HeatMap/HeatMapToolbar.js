@@ -28,7 +28,7 @@ export default function HeatMapToolbar({
       {...(isPhone && { icon: null })}
       value={range}
       today={today}
-      style={!isWide && styles.rangeChip}
+      style={!isWide && styles.grow}
       onChange={onChangeRange}
     />
   );

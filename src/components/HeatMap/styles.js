@@ -4,7 +4,6 @@ import { colors, radii, shadows, sizes, spacing } from '@/theme';
 export const HEAT_OPACITY = 0.7;
 
 export default StyleSheet.create({
-  rangeChip: { flexGrow: 1 },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
