@@ -10,7 +10,9 @@ import { flushUpdates } from './dev/testing/renderApp';
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('expo-clipboard', () => ({}));
-jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn() } }));
+jest.mock('expo-image', () => ({
+  Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+}));
 jest.mock('react-native-config', () => ({ API_URL: 'https://api.test' }));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({

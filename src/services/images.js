@@ -25,5 +25,5 @@ export async function pickPhoto() {
 }
 
 export function clearImageCache() {
-  return Image.clearMemoryCache();
+  return Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

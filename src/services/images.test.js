@@ -8,7 +8,7 @@ import { clearImageCache, pickPhoto } from './images';
 jest.mock('expo-image', () => ({
   Image: Object.assign(
     jest.fn(() => null),
-    { clearMemoryCache: jest.fn() },
+    { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
   ),
 }));
 jest.mock('react-native-image-picker', () => ({
@@ -72,15 +72,18 @@ describe.each([
     expect(ExpoImage.mock.lastCall[0].source).toEqual(source);
   });
 
-  test('an image is cached only in memory', () => {
+  test('an image is cached on disk, for an offline start', () => {
     render(<Image source={source} />);
 
-    expect(ExpoImage.mock.lastCall[0].cachePolicy).toBe('memory');
+    expect(ExpoImage.mock.lastCall[0].cachePolicy).toBe('memory-disk');
   });
 
-  test('clearImageCache empties the memory cache', async () => {
-    await clearImageCache();
+  test.each(['clearMemoryCache', 'clearDiskCache'])(
+    'clearImageCache calls %s',
+    async methodName => {
+      await clearImageCache();
 
-    expect(ExpoImage.clearMemoryCache).toHaveBeenCalled();
-  });
+      expect(ExpoImage[methodName]).toHaveBeenCalled();
+    },
+  );
 });
