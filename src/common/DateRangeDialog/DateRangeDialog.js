@@ -14,6 +14,11 @@ import RangeCalendar from './RangeCalendar';
 import RangeFields from './RangeFields';
 import styles from './styles';
 
+/** A running range shows the current month, since its later months have no data. */
+function getLastVisibleMonth({ from, to }, today) {
+  return getStartOf(from <= today && today < to ? today : to, 'month');
+}
+
 /**
  * Picks a range: `value` is `{preset}` or `{from, to}`, and `today` is the stores' date.
  * `renderRangeNote({from, to})` can add a line below the day count. With `eventFilter`
@@ -32,7 +37,7 @@ export default function DateRangeDialog({
   const [draft, setDraft] = useState(value);
   const range = resolveRange(draft, today);
   const [lastVisibleMonth, setLastVisibleMonth] = useState(
-    getStartOf(range.to, 'month'),
+    getLastVisibleMonth(range, today),
   );
   const [isChoosingEnd, setIsChoosingEnd] = useState(false);
   const isTooLong = isRangeTooLong(range);
@@ -40,7 +45,9 @@ export default function DateRangeDialog({
   function replaceDraft(newDraft) {
     setDraft(newDraft);
     setIsChoosingEnd(false);
-    setLastVisibleMonth(getStartOf(resolveRange(newDraft, today).to, 'month'));
+    setLastVisibleMonth(
+      getLastVisibleMonth(resolveRange(newDraft, today), today),
+    );
   }
 
   function selectDate(date) {

@@ -74,3 +74,11 @@ test('a day names its events', async () => {
 
   expect(screen.getByLabelText(/ 7 January 2027, Winter Sale$/)).toBeVisible();
 });
+
+test('the calendar of a running year shows the current month', async () => {
+  await openDialog();
+
+  await pressControl('This year', 'radio');
+
+  expect(screen.getByText('January 2027')).toBeOnTheScreen();
+});
