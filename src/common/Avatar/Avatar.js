@@ -3,7 +3,7 @@ import { colors } from '@/theme';
 import Text from '../Text/Text';
 import styles from './styles';
 
-/** The first two letters of `email`. `foreground` and `background` are keys of `colors`. */
+/** The first two letters of `email`'s local part. `foreground` and `background` are keys of `colors`. */
 export default function Avatar({
   email,
   size = 36,
@@ -24,7 +24,11 @@ export default function Avatar({
         color={foreground}
         allowFontScaling={false}
       >
-        {email.slice(0, 2).toUpperCase()}
+        {email
+          .split('@')[0]
+          .replace(/[._+-]/g, '')
+          .slice(0, 2)
+          .toUpperCase()}
       </Text>
     </View>
   );

@@ -174,3 +174,24 @@ test('rotating the tablet keeps an open form', async () => {
 
   expect(screen.getByDisplayValue(PASSWORD)).toBeOnTheScreen();
 });
+
+test.each([
+  ['a@shop.test', 'A'],
+  ['j.smith@shop.test', 'JS'],
+])('the avatar of %s reads %s', async (email, expectedText) => {
+  await renderApp({ member: buildMember({ email }) });
+
+  expect(
+    screen.getByText(expectedText, { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+test('Sign-in keeps the hostname after a sign-out', async () => {
+  await openAccount();
+
+  await pressControl('Sign out');
+
+  expect(screen.getByLabelText('Subscription hostname')).toHaveDisplayValue(
+    'test-shop',
+  );
+});

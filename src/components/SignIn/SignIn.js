@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 import {
   Button,
@@ -17,7 +17,10 @@ import {
   useLookUpOrganisationMutation,
   useSignInMutation,
 } from '@/store/session/sessionApi';
-import { sessionStarted } from '@/store/session/sessionSlice';
+import {
+  selectLastHostname,
+  sessionStarted,
+} from '@/store/session/sessionSlice';
 import {
   emailSchema,
   passwordSchema,
@@ -38,7 +41,12 @@ const schema = z.object({
 export default function SignIn({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const form = useSchemaForm(schema, { hostname: '', email: '', password: '' });
+  const lastHostname = useSelector(selectLastHostname);
+  const form = useSchemaForm(schema, {
+    hostname: lastHostname,
+    email: '',
+    password: '',
+  });
   const [lookUpOrganisation] = useLookUpOrganisationMutation();
   const [signIn] = useSignInMutation();
 

@@ -6,6 +6,7 @@ const signedOutState = {
   member: null,
   organisation: null,
   endReason: null,
+  lastHostname: '',
 };
 
 const isAdmin = member => member?.role === 'admin';
@@ -21,9 +22,13 @@ export const sessionSlice = createSlice({
       organisation,
     }),
     /** `reason` is the code of the 401 that ended the session; Sign-in explains it. */
-    sessionEnded: (_state, { payload }) => ({
+    sessionEnded: (state, { payload }) => ({
       ...signedOutState,
       endReason: payload?.reason ?? null,
+      lastHostname:
+        payload?.reason === 'organisationDeleted'
+          ? ''
+          : (state.organisation?.hostname ?? ''),
     }),
     accountRefreshed(state, { payload: { member, organisation } }) {
       if (member.id === state.member?.id) {
@@ -35,6 +40,7 @@ export const sessionSlice = createSlice({
   selectors: {
     selectIsSessionRestored: state => state.isRestored,
     selectSessionEndReason: state => state.endReason,
+    selectLastHostname: state => state.lastHostname,
     selectToken: state => state.token,
     selectMember: state => state.member,
     selectOrganisation: state => state.organisation,
@@ -61,6 +67,7 @@ export const {
   selectCanViewVideo,
   selectIsAdmin,
   selectIsSessionRestored,
+  selectLastHostname,
   selectMember,
   selectOrganisation,
   selectSessionEndReason,
