@@ -6,6 +6,8 @@ export const fontFamilies = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** For text that is large already or has no room to wrap between words. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 const { regular, semiBold } = fontFamilies;
 

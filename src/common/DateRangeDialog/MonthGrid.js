@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
+import { MAX_COMPACT_FONT_SCALE } from '@/theme';
 import {
   addToDate,
   getEndOf,
@@ -85,7 +86,7 @@ export default function MonthGrid({ month, range, events, today, onSelect }) {
             variant="caption"
             color="textMuted"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.weekday}
           >
             {format.weekday(weekday, 'shortWeekday')}

@@ -24,6 +24,7 @@ export default function DeltaLabel({
   variant = 'caption',
   isOnNavy,
   isPill,
+  ...textProps
 }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -33,7 +34,7 @@ export default function DeltaLabel({
 
   if (isNil(value)) {
     return (
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} {...textProps}>
         {t('comparison.notAvailable')}
       </Text>
     );
@@ -46,7 +47,13 @@ export default function DeltaLabel({
       }
     >
       <Icon name={icon} size={typography[variant].fontSize + 1} color={color} />
-      <Text variant={variant} weight="semiBold" color={color} numberOfLines={1}>
+      <Text
+        variant={variant}
+        weight="semiBold"
+        color={color}
+        numberOfLines={1}
+        {...textProps}
+      >
         {format.signed(value, format[unit])}
       </Text>
     </Row>

@@ -1,6 +1,8 @@
 import isNil from 'lodash/isNil';
 import { useTranslation } from 'react-i18next';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/theme';
 import { METRIC_ICONS } from '@/utils/metrics';
 import DeltaLabel from '../DeltaLabel/DeltaLabel';
 import Icon from '../Icon/Icon';
@@ -25,6 +27,9 @@ export default function Kpi({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const maxFontScale = useBreakpoint().isPhone
+    ? MAX_COMPACT_FONT_SCALE
+    : MAX_FONT_SCALE;
   const mutedColor = isOnNavy ? 'onNavyMuted' : 'textMuted';
   const labelColor = isSelected ? 'primary' : mutedColor;
 
@@ -38,6 +43,7 @@ export default function Kpi({
           variant="caption"
           weight={hasIcon ? 'medium' : 'regular'}
           color={labelColor}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {t(`metrics.${metric}`)}
@@ -48,7 +54,11 @@ export default function Kpi({
       </FittedValue>
       {change && (
         <Row wrap style={styles.comparison}>
-          <DeltaLabel {...change} isOnNavy={isOnNavy} />
+          <DeltaLabel
+            {...change}
+            isOnNavy={isOnNavy}
+            maxFontSizeMultiplier={maxFontScale}
+          />
           {!isNil(priorValue) && (
             <Text variant="caption" color={mutedColor}>
               {t('comparison.versus', {

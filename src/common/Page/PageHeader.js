@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { ROUTES } from '@/navigation/routes';
 import { selectMember } from '@/store/session/sessionSlice';
+import { MAX_COMPACT_FONT_SCALE } from '@/theme';
 import Avatar from '../Avatar/Avatar';
 import { IconButton } from '../Button/Button';
 import { Column, Row } from '../Stack/Stack';
@@ -52,6 +53,7 @@ export default function PageHeader({
         <Row gap={isPhone ? 'sm' : 'md'}>
           <Text
             role="heading"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             variant={isPhone ? 'value' : 'title'}
             numberOfLines={2}
             style={styles.title}

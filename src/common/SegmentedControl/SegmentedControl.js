@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import Icon from '../Icon/Icon';
 import Text from '../Text/Text';
@@ -18,13 +18,19 @@ export default function SegmentedControl({
   style,
 }) {
   const { isPhone } = useBreakpoint();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const selectedColor = isNavigation ? 'onNavy' : 'text';
 
   return (
     <View
       role={isNavigation ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.track, isNavigation && styles.navigationTrack, style]}
+      style={[
+        styles.track,
+        isNavigation && styles.navigationTrack,
+        hasLargeText && styles.wrappingTrack,
+        style,
+      ]}
     >
       {options.map(option => {
         const isSelected = option.value === value;

@@ -16,6 +16,7 @@ export default StyleSheet.create({
     borderColor: colors.border,
     borderWidth: 1,
   },
+  wrappingTrack: { flexWrap: 'wrap', alignContent: 'stretch' },
   segment: {
     flexDirection: 'row',
     flexGrow: 1,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Badge,
@@ -65,6 +65,7 @@ export default function AreaTableCard({ store, dashboard }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { isPhone, isWide } = useBreakpoint();
+  const { fontScale } = useWindowDimensions();
   const [cardSize, onLayout] = useLayoutSize();
   const [isExpanded, setIsExpanded] = useState(false);
   const [middleKey, setMiddleKey] = useState(INITIAL_SORT.key);
@@ -83,7 +84,7 @@ export default function AreaTableCard({ store, dashboard }) {
   }
 
   const isNarrow = cardSize
-    ? cardSize.width < MIN_WIDTH_FOR_ALL_COLUMNS
+    ? cardSize.width / fontScale < MIN_WIDTH_FOR_ALL_COLUMNS
     : isPhone;
   const isVirtualized = isExpanded && areas.length > MAX_EXPANDED_ROW_COUNT;
   const openHeatMap = area =>

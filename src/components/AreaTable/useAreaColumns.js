@@ -1,5 +1,6 @@
 import max from 'lodash/max';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Badge, InlineBar, Row, Text } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
 import styles from './styles';
@@ -8,6 +9,7 @@ import styles from './styles';
 export function useAreaColumns(areas, hasLowConversion) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   const maxConversion = max(areas.map(area => area.totals.conversion));
 
   const createMetricColumn = (
@@ -17,7 +19,7 @@ export function useAreaColumns(areas, hasLowConversion) {
   ) => ({
     key: metric,
     title,
-    width,
+    width: hasLargeText ? undefined : width,
     align: 'right',
     getSortValue: area => area.totals[metric],
     renderCell: area => format.metric(area.totals[metric], metric),

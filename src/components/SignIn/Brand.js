@@ -4,6 +4,7 @@ import Logo from '@/assets/images/logo.svg';
 import ArtworkImage from '@/assets/images/sign-in-artwork.svg';
 import { Column, Icon, Row, Text } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { MAX_COMPACT_FONT_SCALE } from '@/theme';
 import { METRIC_ICONS } from '@/utils/metrics';
 import { displayName } from '../../../app.json';
 import styles from './styles';
@@ -75,7 +76,7 @@ export function BrandPanel() {
           variant="subheading"
           weight="regular"
           color="onNavyMuted"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {t('signIn.description')}
         </Text>

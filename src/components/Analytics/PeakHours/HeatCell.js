@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Text } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
-import { colors } from '@/theme';
+import { colors, MAX_COMPACT_FONT_SCALE } from '@/theme';
 import RankBadge from '../RankBadge';
 import { formatWeekHour } from './formatWeekHour';
 import styles from './styles';
@@ -21,7 +21,7 @@ export function GridText(props) {
       variant={isPhone ? 'micro' : 'caption'}
       color="textMuted"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       {...props}
     />
   );
