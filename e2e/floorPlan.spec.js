@@ -1,5 +1,6 @@
 const fs = require('node:fs/promises');
 const { SAMPLE_PLAN_PATH, uploadFloorPlan } = require('../dev/uploadFloorPlan');
+const { getButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 
 const LIVING = {
@@ -18,10 +19,6 @@ const WINDOW_SIZES = [
   { width: 844, height: 390 },
   { width: 1280, height: 800 },
 ];
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getPlanImage(page) {
   return page.getByRole('img', { name: 'Floor plan of Harbor Mall' });

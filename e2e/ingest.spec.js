@@ -1,10 +1,6 @@
+const { openManageSection } = require('./support/controls');
 const { test, expect } = require('./support/fixtures');
 const { createSensor, pushTraffic } = require('./support/sensor');
-
-async function openManageSection(page, name) {
-  await page.getByRole('tab', { name: 'Manage' }).click();
-  await page.getByRole('tab', { name }).click();
-}
 
 const getVisibleText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first();

@@ -3,16 +3,13 @@ const {
   SAMPLE_CLIP_PATH,
   uploadSampleClip,
 } = require('../dev/uploadSampleClip');
+const { getButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 
 const CLIP_DETAILS = {
   camera: 'Checkouts',
   recordedAt: '2024-03-01T15:36:00+01:00',
 };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openVideo(page) {
   await page.getByRole('button', { name: /Harbor Mall/ }).click();

@@ -75,6 +75,7 @@ export function useFileUpload(kind, storeId) {
     file,
     fraction,
     error,
+    isRunning: Boolean(file) && !error,
     start,
     cancel: endJob,
     retry: () => runJob(activeJob.current),

@@ -28,9 +28,14 @@ async function renderConnectedApp() {
   };
 }
 
-test('"Live" shows only while connected', async () => {
-  const { getSocket } = await renderConnectedApp();
+test('"Live" shows while connected', async () => {
+  await renderConnectedApp();
+
   expect(screen.getByText('Live')).toBeOnTheScreen();
+});
+
+test('"Live" is hidden after a disconnect', async () => {
+  const { getSocket } = await renderConnectedApp();
 
   act(() => getSocket().onclose({ code: 1006 }));
 

@@ -1,19 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { sortRows } from '@/utils/sortRows';
+import QueryList from '../QueryList/QueryList';
 import { Column } from '../Stack/Stack';
 import TableHeader from './TableHeader';
 import TableRow from './TableRow';
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 /**
  * A table for a flush card.
  *
  * A column is `{key, title, renderCell(row, index), width or flex, align, getSortValue}`.
  * `renderCell` returns text or an element, and `getSortValue(row)` makes the column sortable.
- * `initialSort` is `{key, isDescending}`. With `isVirtualized` the rows scroll in a FlashList,
+ * `initialSort` is `{key, isDescending}`. With `isVirtualized` the rows scroll in a `QueryList`,
  * which takes `listProps` and needs a parent of bounded height.
  */
 export default function DataTable({
@@ -54,12 +52,11 @@ export default function DataTable({
     <Column role="table" fill={isVirtualized}>
       <TableHeader columns={columns} sort={sort} onSort={setSort} />
       {isVirtualized ? (
-        <FlashList
+        <QueryList
           data={visibleRows}
           keyExtractor={row => String(getRowKey(row))}
           renderItem={({ item, index }) => renderRow(item, index)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={NO_POSITION_KEEPING}
+
           {...listProps}
         />
       ) : (

@@ -17,7 +17,6 @@ export default StyleSheet.create({
     minHeight: sizes.control,
     borderColor: colors.borderStrong,
   },
-  dateField: { flex: 1, minWidth: 0 },
   monthArrow: { width: sizes.touchTarget, height: sizes.touchTarget },
   monthGrid: { gap: spacing.xxs },
   weekday: { flex: 1, paddingBottom: spacing.xs },

@@ -17,7 +17,6 @@ export default function ConfirmDialog({
   icon = 'trash-can-outline',
   tone = 'negative',
   requiresNetwork = true,
-  isConfirmDisabled,
   isLoading,
   onConfirm,
   onClose,
@@ -50,7 +49,7 @@ export default function ConfirmDialog({
           <Button
             variant={tone === 'negative' ? 'destructive' : 'primary'}
             label={confirmLabel}
-            disabled={isConfirmDisabled}
+
             requiresNetwork={requiresNetwork}
             isLoading={isLoading}
             style={styles.answer}

@@ -6,16 +6,12 @@ import OfflineNote from '../OfflineBanner/OfflineNote';
 import Dialog from './Dialog';
 import DiscardDialog from './DiscardDialog';
 
-/**
- * A dialog that submits `form` through `action` (from `useAction`) and asks before discarding it.
- * `footer` replaces its two buttons.
- */
+/** A dialog that submits `form` through `action` (from `useAction`) and asks before discarding it. */
 export default function FormDialog({
   form,
   action,
   submitLabel,
   submitVariant,
-  footer,
   onClose,
   children,
   ...dialogProps
@@ -29,22 +25,20 @@ export default function FormDialog({
     <Dialog
       {...dialogProps}
       footer={
-        footer ?? (
-          <>
-            <Button
-              variant="secondary"
-              label={t('actions.cancel')}
-              onPress={requestClose}
-            />
-            <Button
-              requiresNetwork
-              variant={submitVariant}
-              label={submitLabel}
-              isLoading={action.isRunning}
-              onPress={action.run}
-            />
-          </>
-        )
+        <>
+          <Button
+            variant="secondary"
+            label={t('actions.cancel')}
+            onPress={requestClose}
+          />
+          <Button
+            requiresNetwork
+            variant={submitVariant}
+            label={submitLabel}
+            isLoading={action.isRunning}
+            onPress={action.run}
+          />
+        </>
       }
       onClose={requestClose}
     >

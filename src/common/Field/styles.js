@@ -43,6 +43,7 @@ export default StyleSheet.create({
   },
   value: { flexGrow: 1, flexShrink: 1 },
   trailingButton: { marginRight: -spacing.md, marginVertical: -1 },
+  rangeField: { flex: 1, minWidth: 0 },
   searchBox: {
     gap: spacing.sm,
     minHeight: sizes.touchTarget,

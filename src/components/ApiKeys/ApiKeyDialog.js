@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, Dialog, OfflineNote, Text } from '@/common';
-import { useAction } from '@/hooks/useAction';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { Button, ConfirmButton, Dialog, OfflineNote, Text } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/services/ServicesContext';
 import { useRevokeApiKeyMutation } from '@/store/apiKeys/apiKeysApi';
@@ -11,20 +9,24 @@ export default function ApiKeyDialog({ apiKey, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { getTimeZone } = useServices();
-  const confirmation = useDisclosure();
   const [revokeApiKey] = useRevokeApiKeyMutation();
-  const revocation = useAction(async () => {
+
+  async function revokeKey() {
     await revokeApiKey({ id: apiKey.id }).unwrap();
     onClose();
-  });
+  }
 
   const footer = (
     <>
-      <Button
-        requiresNetwork
-        variant="destructiveOutline"
+      <ConfirmButton
         label={t('apiKeys.revoke')}
-        onPress={confirmation.open}
+        confirmation={{
+          icon: 'key-remove',
+          title: t('apiKeys.revokeTitle', { name: apiKey.name }),
+          message: t('apiKeys.revokeMessage'),
+          confirmLabel: t('apiKeys.confirmRevoke'),
+        }}
+        onConfirm={revokeKey}
       />
       <Button label={t('actions.done')} onPress={onClose} />
     </>
@@ -39,17 +41,6 @@ export default function ApiKeyDialog({ apiKey, onClose }) {
         })}
       </Text>
       <ConnectionDetails storeIds={apiKey.storeIds} />
-      {confirmation.isOpen && (
-        <ConfirmDialog
-          icon="key-remove"
-          title={t('apiKeys.revokeTitle', { name: apiKey.name })}
-          message={t('apiKeys.revokeMessage')}
-          confirmLabel={t('apiKeys.confirmRevoke')}
-          isLoading={revocation.isRunning}
-          onConfirm={revocation.run}
-          onClose={confirmation.close}
-        />
-      )}
     </Dialog>
   );
 }

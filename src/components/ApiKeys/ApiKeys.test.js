@@ -69,17 +69,26 @@ test('a copied secret closes without a question', async () => {
   expect(screen.queryByText('Your key is ready')).toBeNull();
 });
 
-test('the secret is neither shown again nor stored on the device', async () => {
-  await openApiKeys();
-  await createKey();
-  await pressControl('Copy: API key');
-  await pressControl('Done');
+describe('after its dialog closes, the secret', () => {
+  beforeEach(async () => {
+    await openApiKeys();
+    await createKey();
+    await pressControl('Copy: API key');
+    await pressControl('Done');
+  });
 
-  await pressControl(/Registers/, 'row');
+  test('is not shown again', async () => {
+    await pressControl(/Registers/, 'row');
 
-  expect(screen.queryByText(API_KEY_SECRET)).toBeNull();
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(entries.join()).not.toContain(API_KEY_SECRET);
+    expect(screen.queryByText(API_KEY_SECRET)).toBeNull();
+  });
+
+  test('is not stored on the device', async () => {
+    const entries = await AsyncStorage.multiGet(
+      await AsyncStorage.getAllKeys(),
+    );
+    expect(entries.join()).not.toContain(API_KEY_SECRET);
+  });
 });
 
 test('a retried create repeats its idempotency key', async () => {

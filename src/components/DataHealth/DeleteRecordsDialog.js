@@ -1,10 +1,9 @@
-import max from 'lodash/max';
-import min from 'lodash/min';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  DateTimeField,
+  ConfirmButton,
+  DateRangeFields,
   Dialog,
   Note,
   OfflineNote,
@@ -13,11 +12,11 @@ import {
   SegmentedControl,
   Text,
 } from '@/common';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { useFormat } from '@/hooks/useFormat';
+import { useDeleteRecordsMutation } from '@/store/dataHealth/dataHealthApi';
 import { useGetRecordSummaryQuery } from '@/store/imports/importsApi';
-import DeleteConfirmation from './DeleteConfirmation';
+import { showSuccessToast } from '@/utils/toast';
 import { KINDS } from './feeds';
-import styles from './styles';
 
 /** Deletes a store's traffic or receipts for a date range, after a confirmation with their count. */
 export default function DeleteRecordsDialog({
@@ -27,14 +26,21 @@ export default function DeleteRecordsDialog({
   onClose,
 }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [kind, setKind] = useState(initialKind);
   const [range, setRange] = useState(initialRange);
-  const confirmation = useDisclosure();
+  const [deleteRecords] = useDeleteRecordsMutation();
   const query = useGetRecordSummaryQuery(
     { id: store.id, ...range },
     { refetchOnMountOrArgChange: true },
   );
   const count = query.currentData?.[kind].count ?? 0;
+
+  async function removeRecords() {
+    await deleteRecords({ id: store.id, kind, ...range }).unwrap();
+    onClose();
+    showSuccessToast(t(`dataHealth.${kind}.deleted`));
+  }
 
   const renderCount = ({ [kind]: summary }) => (
     <Note isBoxed tone={summary.count > 0 ? 'warning' : 'neutral'}>
@@ -63,18 +69,7 @@ export default function DeleteRecordsDialog({
         onChange={setKind}
       />
       <Row gap="md" align="flex-start">
-        <DateTimeField
-          label={t('dateRange.from')}
-          value={range.from}
-          style={styles.fill}
-          onChange={from => setRange({ from, to: max([from, range.to]) })}
-        />
-        <DateTimeField
-          label={t('dateRange.to')}
-          value={range.to}
-          style={styles.fill}
-          onChange={to => setRange({ from: min([range.from, to]), to })}
-        />
+        <DateRangeFields range={range} onChange={setRange} />
       </Row>
       <QueryView
         isBare
@@ -89,24 +84,21 @@ export default function DeleteRecordsDialog({
           label={t('actions.cancel')}
           onPress={onClose}
         />
-        <Button
-          requiresNetwork
+        <ConfirmButton
           variant="destructive"
           label={t(`dataHealth.${kind}.delete`)}
           disabled={count === 0}
-          onPress={confirmation.open}
+          confirmation={{
+            title: t(`dataHealth.${kind}.confirmTitle`, { count }),
+            message: t(`dataHealth.${kind}.confirmMessage`, {
+              name: store.name,
+              dates: format.dateRange(range),
+            }),
+            confirmLabel: t('actions.delete'),
+          }}
+          onConfirm={removeRecords}
         />
       </Row>
-      {confirmation.isOpen && (
-        <DeleteConfirmation
-          store={store}
-          kind={kind}
-          range={range}
-          count={count}
-          onDelete={onClose}
-          onClose={confirmation.close}
-        />
-      )}
     </Dialog>
   );
 }

@@ -12,7 +12,6 @@ import {
 } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useNow } from '@/hooks/useNow';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { filterBySearch } from '@/utils/search';
 import { CoverageLegend } from './CoverageStrip';
 import FeedCoverage from './FeedCoverage';
@@ -81,7 +80,6 @@ export default function HealthTable({ query, stores, onSelect }) {
   const { t } = useTranslation();
   const { isPhone } = useBreakpoint();
   const now = useNow();
-  const refreshControl = useRefreshControl(query);
   const [searchText, setSearchText] = useState('');
   const matchingStores = useMemo(
     () => filterBySearch(stores, searchText, store => store.name),
@@ -106,7 +104,7 @@ export default function HealthTable({ query, stores, onSelect }) {
           columns={createColumns(t, now)}
           rows={matchingStores}
           listProps={{
-            refreshControl,
+            query,
             ListEmptyComponent: (
               <EmptyState
                 isBare

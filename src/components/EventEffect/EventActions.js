@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, IconButton, Row } from '@/common';
-import { useAction } from '@/hooks/useAction';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { Button, ConfirmButton, Row } from '@/common';
 import { useDeleteEventMutation } from '@/store/events/eventsApi';
 import styles from './styles';
 
 export default function EventActions({ event, onEdit, onDelete }) {
   const { t } = useTranslation();
-  const deleteDialog = useDisclosure();
   const [deleteEvent] = useDeleteEventMutation();
 
-  const deletion = useAction(async () => {
+  async function removeEvent() {
     await deleteEvent({ id: event.id }).unwrap();
-    deleteDialog.close();
     onDelete();
-  });
+  }
 
   return (
     <Row>
@@ -26,24 +22,17 @@ export default function EventActions({ event, onEdit, onDelete }) {
         style={styles.editButton}
         onPress={onEdit}
       />
-      <IconButton
-        requiresNetwork
-        variant="destructiveOutline"
+      <ConfirmButton
+        isIconOnly
         icon="trash-can-outline"
         label={t('events.delete')}
-        onPress={deleteDialog.open}
+        confirmation={{
+          title: t('events.deleteTitle', { name: event.name }),
+          message: t('events.deleteMessage'),
+          confirmLabel: t('actions.delete'),
+        }}
+        onConfirm={removeEvent}
       />
-
-      {deleteDialog.isOpen && (
-        <ConfirmDialog
-          title={t('events.deleteTitle', { name: event.name })}
-          message={t('events.deleteMessage')}
-          confirmLabel={t('actions.delete')}
-          isLoading={deletion.isRunning}
-          onConfirm={deletion.run}
-          onClose={deleteDialog.close}
-        />
-      )}
     </Row>
   );
 }

@@ -22,7 +22,6 @@ export function useFloorPlanUpload(storeId) {
 
   return {
     ...upload,
-    isRunning: Boolean(upload.file) && !upload.error,
     replacePrompt,
     pickPhoto: () => picking.run(images.pickPhoto),
     pickDocument: () => picking.run(() => documents.pickDocument('image')),

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Card, DataTable, EmptyState } from '@/common';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { filterBySearch } from '@/utils/search';
 import styles from './styles';
 import { useMemberColumns } from './useMemberColumns';
@@ -11,7 +10,6 @@ export default function MemberTable({ members, searchText, query, onSelect }) {
   const { t } = useTranslation();
   const storeNamesById = useStoreNames();
   const columns = useMemberColumns(storeNamesById, onSelect);
-  const refreshControl = useRefreshControl(query);
   const rows = filterBySearch(
     members,
     searchText,
@@ -38,7 +36,7 @@ export default function MemberTable({ members, searchText, query, onSelect }) {
         isVirtualized
         columns={columns}
         rows={rows}
-        listProps={{ refreshControl }}
+        listProps={{ query }}
       />
     </Card>
   );

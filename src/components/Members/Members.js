@@ -26,7 +26,6 @@ function usePolledMembers() {
   const query = useListMembersQuery();
   useListMembersQuery(undefined, {
     skip: !useIsFocused() || query.isError,
-    skipPollingIfUnfocused: true,
     pollingInterval: query.data?.items.some(isInvitationUnsent)
       ? DELIVERY_POLL_INTERVAL_MS
       : DEFAULT_POLL_INTERVAL_MS,

@@ -2,15 +2,13 @@ import { useTranslation } from 'react-i18next';
 import {
   CardSection,
   Column,
-  ConfirmDialog,
+  ConfirmButton,
   Divider,
   IconButton,
   IconTile,
   Row,
   Text,
 } from '@/common';
-import { useAction } from '@/hooks/useAction';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useStoreDirectory } from '@/hooks/useStoreDirectory';
 import { useDeleteStoreGroupMutation } from '@/store/storeGroups/storeGroupsApi';
 
@@ -21,16 +19,14 @@ export default function StoreGroupRow({
 }) {
   const { t } = useTranslation();
   const { stores } = useStoreDirectory();
-  const deleteDialog = useDisclosure();
   const [deleteStoreGroup] = useDeleteStoreGroupMutation();
   const storeNames = stores
     .filter(store => storeIds.includes(store.id))
     .map(store => store.name);
 
-  const deletion = useAction(async () => {
+  async function removeGroup() {
     await deleteStoreGroup({ id }).unwrap();
-    deleteDialog.close();
-  });
+  }
 
   return (
     <Column role="listitem">
@@ -57,26 +53,21 @@ export default function StoreGroupRow({
               label={t('storeGroups.editNamed', { name })}
               onPress={onEdit}
             />
-            <IconButton
-              requiresNetwork
+            <ConfirmButton
+              isIconOnly
               variant="plain"
               icon="trash-can-outline"
               label={t('storeGroups.deleteNamed', { name })}
-              onPress={deleteDialog.open}
+              confirmation={{
+                title: t('storeGroups.deleteTitle', { name }),
+                message: t('storeGroups.deleteMessage'),
+                confirmLabel: t('storeGroups.delete'),
+              }}
+              onConfirm={removeGroup}
             />
           </Row>
         </Row>
       </CardSection>
-      {deleteDialog.isOpen && (
-        <ConfirmDialog
-          title={t('storeGroups.deleteTitle', { name })}
-          message={t('storeGroups.deleteMessage')}
-          confirmLabel={t('storeGroups.delete')}
-          isLoading={deletion.isRunning}
-          onConfirm={deletion.run}
-          onClose={deleteDialog.close}
-        />
-      )}
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createResponseError } from '@/api/ApiError';
 import { buildStore } from '../../../dev/fakeOperations/stores';
 import {
   fillField,
@@ -76,4 +77,15 @@ test('a save keeps the name that another admin gave the group meanwhile', async 
   await pressControl('Save');
 
   expect(state.storeGroups).toEqual([{ ...northGroup, name: 'Coast' }]);
+});
+
+test('cancelling a failed deletion withdraws its Retry', async () => {
+  const { api } = await openStoreGroups([northGroup]);
+  api.deleteStoreGroup.mockRejectedValueOnce(createResponseError(500));
+  await pressControl('Delete North');
+  await pressControl('Delete group');
+
+  await pressControl('Cancel');
+
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
 });

@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, EmptyState, Row } from '@/common';
+import { Column, EmptyState, QueryList, Row } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { isRecentResponse } from '@/hooks/useClockPolling';
 import { useNow } from '@/hooks/useNow';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useStoreDirectory } from '@/hooks/useStoreDirectory';
 import { getLocalDate } from '@/utils/dates';
 import { filterBySearch } from '@/utils/search';
@@ -15,8 +13,6 @@ import ChainSummary from './ChainSummary';
 import { sortStores } from './sortStores';
 import StoreCard from './StoreCard';
 import { useColumnCount } from './useColumnCount';
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 export default function StoreGrid({
   query,
@@ -31,7 +27,6 @@ export default function StoreGrid({
   const { groups } = useStoreDirectory();
   const columnCount = useColumnCount();
   const now = useNow();
-  const refreshControl = useRefreshControl(query);
   const { items: stores, summary } = overview;
 
   const rows = useMemo(
@@ -77,13 +72,11 @@ export default function StoreGrid({
 
   return (
     <Column fill style={{ marginBottom: -pagePadding }}>
-      <FlashList
+      <QueryList
+        query={query}
         data={rows}
         renderItem={renderRow}
-        refreshControl={refreshControl}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
+
         ListHeaderComponent={
           stores.length > 1 && searchText === '' ? (
             <ChainSummary

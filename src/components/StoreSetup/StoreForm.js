@@ -21,10 +21,10 @@ import DeleteStoreCard from './DeleteStoreCard';
 import DetailsCard from './DetailsCard';
 import OpeningHoursCard from './OpeningHoursCard';
 import {
+  convertToFormValues,
+  convertToStoreInput,
   createStoreDraft,
   storeFormSchema,
-  toFormValues,
-  toStoreInput,
 } from './storeFormValues';
 
 export default function StoreForm({ store }) {
@@ -35,7 +35,7 @@ export default function StoreForm({ store }) {
   const { stores } = useStoreDirectory();
   const form = useEntityForm(
     storeFormSchema,
-    toFormValues(
+    convertToFormValues(
       store ?? createStoreDraft(maxBy(stores, 'createdAt'), getTimeZone()),
     ),
   );
@@ -51,7 +51,7 @@ export default function StoreForm({ store }) {
   const save = useAction(
     async (values, idempotencyKey) => {
       correctionDialog.close();
-      const input = toStoreInput(values);
+      const input = convertToStoreInput(values);
       await (
         store
           ? updateStore({ ...input, id: store.id })

@@ -24,7 +24,12 @@ export const storeFormSchema = z.object({
 });
 
 /** Converts a store to form values, in which a closed weekday keeps its hours for reopening. */
-export function toFormValues({ name, timeZone, currency, openingHours }) {
+export function convertToFormValues({
+  name,
+  timeZone,
+  currency,
+  openingHours,
+}) {
   const days = WEEKDAYS_FROM_MONDAY.map(weekday => {
     const hours = openingHours.find(entry => entry.weekday === weekday);
     return { ...DEFAULT_HOURS, ...hours, weekday, isOpen: Boolean(hours) };
@@ -32,7 +37,7 @@ export function toFormValues({ name, timeZone, currency, openingHours }) {
   return { name, timeZone, currency, days };
 }
 
-export function toStoreInput({ days, ...fields }) {
+export function convertToStoreInput({ days, ...fields }) {
   return {
     ...fields,
     openingHours: days

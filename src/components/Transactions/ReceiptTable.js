@@ -29,7 +29,6 @@ export default function ReceiptTable({
       selectedKey={selectedId}
       listProps={{
         refreshControl,
-        keyboardDismissMode: 'on-drag',
         onEndReached: loadNextPage,
         onEndReachedThreshold: 2,
         ListFooterComponent: query.hasNextPage ? (

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { ConfirmDialog, IconButton, Row, TextLink } from '@/common';
-import { useAction } from '@/hooks/useAction';
+import { ConfirmButton, IconButton, Row, TextLink } from '@/common';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useFormat } from '@/hooks/useFormat';
 import { ROUTES } from '@/navigation/routes';
@@ -56,36 +55,28 @@ function DeleteClipButton({ store, browser: { clip, setIsPaused } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [deleteClip] = useDeleteClipMutation();
-  const dialog = useDisclosure();
-  const deletion = useAction(async () => {
+
+  async function removeClip() {
     setIsPaused(true);
     await deleteClip({ id: clip.id }).unwrap();
-    dialog.close();
     showSuccessToast(t('video.deleted'));
-  });
+  }
 
   return (
-    <>
-      <IconButton
-        requiresNetwork
-        variant="plain"
-        icon="trash-can-outline"
-        label={t('video.delete')}
-        onPress={dialog.open}
-      />
-      {dialog.isOpen && (
-        <ConfirmDialog
-          title={t('video.deleteTitle')}
-          message={t('video.deleteMessage', {
-            clip: describeClip(clip, store.timeZone, format),
-          })}
-          confirmLabel={t('video.delete')}
-          isLoading={deletion.isRunning}
-          onConfirm={deletion.run}
-          onClose={dialog.close}
-        />
-      )}
-    </>
+    <ConfirmButton
+      isIconOnly
+      variant="plain"
+      icon="trash-can-outline"
+      label={t('video.delete')}
+      confirmation={{
+        title: t('video.deleteTitle'),
+        message: t('video.deleteMessage', {
+          clip: describeClip(clip, store.timeZone, format),
+        }),
+        confirmLabel: t('video.delete'),
+      }}
+      onConfirm={removeClip}
+    />
   );
 }
 

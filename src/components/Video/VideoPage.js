@@ -21,8 +21,7 @@ export default function VideoPage({ store, initialClip, initialStartSec }) {
   const browser = useClipBrowser(store, initialClip, initialStartSec);
   const { cameras, clip, date, query } = browser;
   const { upload, pickClip, dialogs } = useClipUpload(store, browser);
-  const isUploading = Boolean(upload.file) && !upload.error;
-  const { discardDialog } = useLeaveGuard(isUploading, {
+  const { discardDialog } = useLeaveGuard(upload.isRunning, {
     icon: 'tray-remove',
     title: t('video.leave.title'),
     message: t('video.leave.message'),
@@ -35,7 +34,7 @@ export default function VideoPage({ store, initialClip, initialStartSec }) {
     requiresNetwork: true,
     icon: 'tray-arrow-up',
     label: t('video.upload'),
-    disabled: isUploading,
+    disabled: upload.isRunning,
     onPress: pickClip,
   };
 

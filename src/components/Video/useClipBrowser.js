@@ -9,7 +9,7 @@ import { getLocalDate } from '@/utils/dates';
 
 /**
  * Loads one day of a store's clips, by default the latest, and holds the selected clip. When
- * the day lacks it, the newest clip of the same camera, or else of any, takes its place.
+ * the day lacks it, the newest clip of the same camera, or else of any, replaces it.
  */
 export function useClipBrowser(store, initialClip, initialStartSec) {
   const createSelection = ({ id, camera, recordedAt }, startSec = 0) => ({

@@ -2,8 +2,8 @@ import clamp from 'lodash/clamp';
 import max from 'lodash/max';
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Column, DeltaLabel, Icon, InlineBar, Text } from '@/common';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
 import { useStoreDirectory } from '@/hooks/useStoreDirectory';
 import { getMetricChange, isMoneyMetric, METRICS } from '@/utils/metrics';
@@ -27,9 +27,9 @@ const METRICS_BY_PRIORITY = [
 
 /** Returns the metrics whose columns fit the window. `rankedMetric` is always one of them. */
 export function useVisibleMetrics(rankedMetric) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useBreakpoint();
   const columnCount = clamp(
-    Math.floor((width / fontScale - WIDTH_WITHOUT_METRICS) / WIDTH_PER_METRIC),
+    Math.floor((width - WIDTH_WITHOUT_METRICS) / WIDTH_PER_METRIC),
     1,
     METRICS.length,
   );
@@ -75,10 +75,10 @@ function MetricCell({ row, metric, isEmphasized }) {
 export function useRankingColumns(ranking, { metric: rankedMetric, basis }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useBreakpoint();
   const { groups } = useStoreDirectory();
   const metrics = useVisibleMetrics(rankedMetric);
-  const hasBar = basis === 'value' && width / fontScale >= MIN_WIDTH_WITH_BAR;
+  const hasBar = basis === 'value' && width >= MIN_WIDTH_WITH_BAR;
   const highestValue = max(
     [...ranking.items, ...ranking.excludedItems]
       .filter(

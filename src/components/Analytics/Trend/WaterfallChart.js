@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Column, DeltaLabel, Icon, Row, Text } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
@@ -15,8 +15,8 @@ const COLORS_BY_SIGN = { 1: 'positive', 0: 'textMuted', '-1': 'negative' };
 function WaterfallStep({ step, currency, getPercent }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH;
+  const { width } = useBreakpoint();
+  const isSingleLine = width >= MIN_SINGLE_LINE_WIDTH;
   const { key, value, comparisonValue, change, amount, start } = step;
   const isTotal = key === 'sales';
   const color = isTotal ? 'text' : COLORS_BY_SIGN[Math.sign(amount)];

@@ -1,7 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import uniq from 'lodash/uniq';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import {
   Card,
   CardHeader,
@@ -9,8 +8,8 @@ import {
   ChartLegend,
   GroupedBarChart,
 } from '@/common';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useFormat } from '@/hooks/useFormat';
-import { breakpoints } from '@/theme';
 import { getYear } from '@/utils/dates';
 import PointTooltip from '../PointTooltip';
 import { formatBucket, pairPoints } from '../series';
@@ -28,14 +27,13 @@ function formatYears({ from, to }) {
 export default function MonthsCard({ trend }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { isWide } = useBreakpoint();
   const { current, comparison, currency } = trend;
   const { metric } = trend.params;
   const points = pairPoints(trend);
   const bestPoint = maxBy(points, 'value');
   const hasRepeatedMonths = points.length > MAX_COLUMN_COUNT;
-  const hasColumns =
-    !hasRepeatedMonths && width / fontScale >= breakpoints.wide;
+  const hasColumns = !hasRepeatedMonths && isWide;
   const MonthTable = hasColumns ? MonthColumns : MonthRows;
 
   const title = t('year.byMonth', { metric: t(`metrics.${metric}`) });
