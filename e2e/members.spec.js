@@ -1,10 +1,6 @@
 const { readCode } = require('../dev/redeemInvitation');
+const { openManageSection } = require('./support/controls');
 const { test, expect } = require('./support/fixtures');
-
-async function openMembers(page) {
-  await page.getByRole('tab', { name: 'Manage' }).click();
-  await page.getByRole('tab', { name: 'Members' }).click();
-}
 
 test('acceptance check 9: an invited store manager signs in from the mail and sees one store of three', async ({
   page,
@@ -18,7 +14,7 @@ test('acceptance check 9: an invited store manager signs in from the mail and se
   }
   await openApp();
 
-  await openMembers(page);
+  await openManageSection(page, 'Members');
   await page.getByRole('button', { name: 'Invite member' }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('radio', { name: 'Store manager' }).click();
@@ -63,7 +59,7 @@ test('a 403 after a demotion hides Manage', async ({
 }) => {
   const session = await createMemberSession({ role: 'admin' });
   await openApp(session);
-  await openMembers(page);
+  await openManageSection(page, 'Members');
   await page.getByRole('button', { name: 'Invite member' }).click();
   await page.getByRole('textbox', { name: 'E-mail' }).fill('new@shop.example');
   await organisation.api.put(`/members/${session.member.id}`, {

@@ -19,7 +19,7 @@ export function buildPoint(date, fields) {
 }
 
 /** Totals that are left out are null. */
-export function buildComparedTotals({
+function buildComparedTotals({
   totals,
   comparisonTotals,
   changePercent,

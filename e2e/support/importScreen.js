@@ -1,10 +1,10 @@
 const { expect } = require('@playwright/test');
+const { openManageSection } = require('./controls');
 
 const KIND_LABELS = { traffic: 'Traffic', pos: 'POS' };
 
-async function openImport(page) {
-  await page.getByRole('tab', { name: 'Manage' }).click();
-  await page.getByRole('tab', { name: 'Import' }).click();
+function openImport(page) {
+  return openManageSection(page, 'Import');
 }
 
 async function openFileChooser(page, kind) {

@@ -67,6 +67,7 @@ export { default as StoreLoader } from './StoreLoader/StoreLoader';
 export { default as StoreChecklist } from './StorePicker/StoreChecklist';
 export { default as StorePickerChip } from './StorePicker/StorePickerChip';
 export { default as Switch } from './Switch/Switch';
+export { default as SwitchRow } from './Switch/SwitchRow';
 export { default as Text } from './Text/Text';
 export { default as ToastHost } from './Toast/ToastHost';
 export { default as Touchable } from './Touchable/Touchable';

@@ -56,7 +56,6 @@ export default function DataTable({
           data={visibleRows}
           keyExtractor={row => String(getRowKey(row))}
           renderItem={({ item, index }) => renderRow(item, index)}
-
           {...listProps}
         />
       ) : (

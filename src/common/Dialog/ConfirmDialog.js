@@ -49,7 +49,6 @@ export default function ConfirmDialog({
           <Button
             variant={tone === 'negative' ? 'destructive' : 'primary'}
             label={confirmLabel}
-
             requiresNetwork={requiresNetwork}
             isLoading={isLoading}
             style={styles.answer}

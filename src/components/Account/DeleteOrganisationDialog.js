@@ -34,7 +34,6 @@ export default function DeleteOrganisationDialog({ onClose }) {
         nextFieldName="currentPassword"
         type="identifier"
         icon="domain"
-
         label={t('account.confirmHostname', { hostname })}
       />
     </DeletionDialog>

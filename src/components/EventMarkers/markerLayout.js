@@ -5,7 +5,7 @@ import { estimateLabelWidth } from '@/common/Chart/chartLayout';
 import { addToDate, countDays } from '@/utils/dates';
 
 /** The width of a marker without a label, which is at least a touch target. */
-export const COMPACT_MARKER_WIDTH = 48;
+const COMPACT_MARKER_WIDTH = 48;
 const MAX_MARKER_WIDTH = 200;
 const ICON_WIDTH = 28;
 

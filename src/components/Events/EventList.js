@@ -31,7 +31,6 @@ export default function EventList({ query, events, selectedId, onSelect }) {
         query={query}
         data={events}
         keyExtractor={event => event.id}
-
         renderItem={({ item: event }) => (
           <EventRow
             event={event}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
 import {
+  Card,
   Field,
   FormDialog,
   FormField,
@@ -10,6 +11,7 @@ import {
   Row,
   SegmentedControl,
   StoreChecklist,
+  SwitchRow,
 } from '@/common';
 import { useAction } from '@/hooks/useAction';
 import { useEntityForm } from '@/hooks/useSchemaForm';
@@ -22,7 +24,6 @@ import { emailSchema } from '@/utils/formSchemas';
 import { showSuccessToast } from '@/utils/toast';
 import EmailField from '../SignIn/EmailField';
 import { MemberIdentity } from './MemberCells';
-import VideoPermissionField from './VideoPermissionField';
 
 const ROLES = ['admin', 'analyst', 'storeManager'];
 
@@ -110,11 +111,16 @@ export default function MemberDialog({ member, onClose }) {
             label={t('members.storeAccess')}
             hint={storeIds.length === 0 && t('members.noStoresHint')}
           />
-          <FormField
-            form={form}
-            name="canViewVideo"
-            as={VideoPermissionField}
-          />
+          <Card isInset>
+            <FormField
+              form={form}
+              name="canViewVideo"
+              as={SwitchRow}
+              icon="video-outline"
+              label={t('members.canViewVideo')}
+              hint={t('members.videoHint')}
+            />
+          </Card>
         </>
       )}
     </FormDialog>

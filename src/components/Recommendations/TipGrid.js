@@ -11,7 +11,6 @@ export default function TipGrid({ query, tips, ...cardProps }) {
       <QueryList
         query={query}
         data={chunk(tips, columnCount)}
-
         renderItem={({ item: rowTips }) => (
           <Row gap={cardGap} align="stretch" style={{ paddingBottom: cardGap }}>
             {rowTips.map((tip, index) => (

@@ -76,7 +76,6 @@ export default function StoreGrid({
         query={query}
         data={rows}
         renderItem={renderRow}
-
         ListHeaderComponent={
           stores.length > 1 && searchText === '' ? (
             <ChainSummary

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button, EmptyState, ImportButton } from '@/common';
 import { useFormat } from '@/hooks/useFormat';
-import {
-  getPageItems,
-  useListTransactionsInfiniteQuery,
-} from '@/store/transactions/transactionsApi';
+import { getPageItems } from '@/store/api/getPageItems';
+import { useListTransactionsInfiniteQuery } from '@/store/transactions/transactionsApi';
 import { getLocalDate } from '@/utils/dates';
 import styles from './styles';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListSkeleton, LiveBadge, Page, QueryView } from '@/common';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { getPageItems } from '@/store/api/getPageItems';
 import { getVisibleData } from '@/store/api/getVisibleData';
 import {
-  getPageItems,
   useGetTransactionSummaryQuery,
   useListTransactionsInfiniteQuery,
 } from '@/store/transactions/transactionsApi';

@@ -1,8 +1,6 @@
 import { useEffect, useMemo } from 'react';
-import {
-  getPageItems,
-  useListTransactionsInfiniteQuery,
-} from '@/store/transactions/transactionsApi';
+import { getPageItems } from '@/store/api/getPageItems';
+import { useListTransactionsInfiniteQuery } from '@/store/transactions/transactionsApi';
 import { getClipPosition } from '@/utils/clips';
 
 /** Returns all receipts during `clip`, oldest first and with their `positionSec`; undefined until loaded. */

@@ -28,10 +28,6 @@ const transactionsApi = api.injectEndpoints({
   }),
 });
 
-export function getPageItems(data) {
-  return data?.pages.flatMap(page => page.items) ?? [];
-}
-
 export const useGetTransactionSummaryQuery = addLiveRefresh(
   transactionsApi.useGetTransactionSummaryQuery,
   'storeId',

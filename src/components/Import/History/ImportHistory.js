@@ -9,6 +9,7 @@ import {
   Text,
   TextLink,
 } from '@/common';
+import { getPageItems } from '@/store/api/getPageItems';
 import {
   importsApi,
   isJobRunning,
@@ -20,7 +21,7 @@ import HistoryRow from './HistoryRow';
 export default function ImportHistory({ selectedJobIds = [], onSelectJob }) {
   const { t } = useTranslation();
   const { data } = importsApi.endpoints.listImports.useInfiniteQueryState();
-  const jobs = data?.pages.flatMap(page => page.items) ?? [];
+  const jobs = getPageItems(data);
   const query = useListImportsInfiniteQuery(undefined, {
     pollingInterval: jobs.some(isJobRunning) ? JOB_POLLING_INTERVAL_MS : 0,
   });

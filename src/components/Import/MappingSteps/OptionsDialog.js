@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Dialog, Row, Switch, Text } from '@/common';
+import { Button, Dialog, SwitchRow } from '@/common';
 import FormatSelect from './FormatSelect';
 
 export default function OptionsDialog({
@@ -27,19 +27,12 @@ export default function OptionsDialog({
         />
       ))}
       {file.kind === 'pos' && (
-        <Row gap="md">
-          <Column fill>
-            <Text weight="medium">{t('import.options.prefix')}</Text>
-            <Text variant="caption" color="textMuted">
-              {t('import.options.prefixHint')}
-            </Text>
-          </Column>
-          <Switch
-            label={t('import.options.prefix')}
-            value={hasReceiptPrefix}
-            onChange={value => onChange({ hasReceiptPrefix: value })}
-          />
-        </Row>
+        <SwitchRow
+          hint={t('import.options.prefixHint')}
+          label={t('import.options.prefix')}
+          value={hasReceiptPrefix}
+          onChange={value => onChange({ hasReceiptPrefix: value })}
+        />
       )}
     </Dialog>
   );
