@@ -6,7 +6,6 @@ const IDLE_TIMEOUT_MS = 60000;
 /** Observes and controls the API requests of `page`. */
 async function controlNetwork(page, apiUrl) {
   const pendingRequests = new Set();
-  const stalledRoutes = [];
   let condition = 'online';
 
   page.on('requestfinished', request => pendingRequests.delete(request));
@@ -16,7 +15,7 @@ async function controlNetwork(page, apiUrl) {
 
   function handleRoute(route) {
     if (condition === 'stalled') {
-      stalledRoutes.push(route);
+      // An unhandled request hangs until the next reload.
       return Promise.resolve();
     }
     pendingRequests.add(route.request());
@@ -34,7 +33,6 @@ async function controlNetwork(page, apiUrl) {
     async setCondition(newCondition) {
       condition = newCondition;
       await page.context().setOffline(condition === 'offline');
-      await Promise.all(stalledRoutes.splice(0).map(handleRoute));
     },
     /** Resolves once the page has rendered and no request is pending, stalled ones aside. */
     async waitUntilIdle() {
