@@ -65,7 +65,7 @@ async function captureScreenshots(patternText = '') {
 
   const cleanups = createCleanupStack();
   try {
-    cleanups.add(await setUpTestRun());
+    cleanups.add(await setUpTestRun({ metadata: {} }));
     const browser = await chromium.launch({
       ...getLaunchOptions(),
       handleSIGINT: false,
