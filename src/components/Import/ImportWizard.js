@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import FileStep from './FileStep/FileStep';
 import HistoryLayout from './History/HistoryLayout';
 import PastImport from './History/PastImport';
@@ -24,6 +24,8 @@ export default function ImportWizard({ stores, routeParams }) {
     setState(current => (current.jobs || current.pastJob ? {} : current));
   }, [routeParams]);
 
+  // A transition renders in slices, so the spinner keeps turning while a large step mounts.
+  const openStep = newState => startTransition(() => setState(newState));
   const restart = () => setState({});
   const returnToColumns = () => setState({ file, choices });
   const shownJobIds = (jobs ?? [pastJob]).map(job => job?.id);
@@ -54,7 +56,7 @@ export default function ImportWizard({ stores, routeParams }) {
       <ProgressStep
         file={file}
         submission={submission}
-        onFinish={finishedJobs => setState({ ...state, jobs: finishedJobs })}
+        onFinish={finishedJobs => openStep({ ...state, jobs: finishedJobs })}
         onBack={returnToColumns}
       />
     );
@@ -79,7 +81,7 @@ export default function ImportWizard({ stores, routeParams }) {
           onStoreChange={setStoreId}
           onKindChange={setKind}
           onLoad={loadedFile =>
-            setState({ file: loadedFile, choices: loadedFile.initialChoices })
+            openStep({ file: loadedFile, choices: loadedFile.initialChoices })
           }
           onSelectJob={showJob}
         />
