@@ -4,14 +4,19 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/samber/lo"
+
+	"floorsight/server/internal/calendar"
 )
 
 // NewArray wraps elements as one PostgreSQL array parameter, for ANY and unnest. GORM
 // expands a bare slice to one parameter per element, and a statement allows only 65,535.
 func NewArray[T any](elements []T) any {
-	// pgx would encode each uuid.UUID through its text form, which is over ten times slower.
-	if ids, ok := any(elements).([]uuid.UUID); ok {
-		return NewArray(lo.Map(ids, func(id uuid.UUID, _ int) pgtype.UUID { return pgtype.UUID{Bytes: id, Valid: true} }))
+	// pgx would encode these types through driver.Valuer, which is several times slower.
+	switch values := any(elements).(type) {
+	case []uuid.UUID:
+		return NewColumn(values, func(id uuid.UUID) pgtype.UUID { return pgtype.UUID{Bytes: id, Valid: true} })
+	case []calendar.Date:
+		return NewColumn(values, func(date calendar.Date) pgtype.Date { return pgtype.Date{Time: date.Time(), Valid: true} })
 	}
 	if elements == nil {
 		elements = []T{}

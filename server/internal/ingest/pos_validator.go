@@ -40,7 +40,10 @@ func validateReceipts(rows []*posRow, storedReceiptNos []string) (receipts, []Ro
 
 	accepted := make(receipts, 0, len(groups))
 	// The value is the number of the receipt's first row, or 0 for a stored receipt.
-	rowNumbersByReceiptNo := lo.SliceToMap(storedReceiptNos, func(receiptNo string) (string, int) { return receiptNo, 0 })
+	rowNumbersByReceiptNo := make(map[string]int, len(groups))
+	for _, receiptNo := range storedReceiptNos {
+		rowNumbersByReceiptNo[receiptNo] = 0
+	}
 	for _, group := range groups {
 		candidate := buildReceipt(group)
 		if otherRow, ok := rowNumbersByReceiptNo[candidate.receiptNo]; ok {

@@ -69,7 +69,10 @@ func countRows(rowsJSON []byte) (rowCount int, err error) {
 // returns the results in the rows' order. parse must not retain its argument.
 func parseRows[Parsed any](rowsJSON []byte, parse func(*row) Parsed) []Parsed {
 	// gjson is several times faster than encoding/json here, because it allocates nothing per cell.
-	objects := gjson.ParseBytes(rowsJSON).Array()
+	var objects []string
+	for _, object := range gjson.ParseBytes(rowsJSON).ForEach {
+		objects = append(objects, object.Raw)
+	}
 	results := make([]Parsed, len(objects))
 	// Unlike sync.WaitGroup, it passes a panic on to the caller, where it fails only this request.
 	var parsers conc.WaitGroup
@@ -77,7 +80,7 @@ func parseRows[Parsed any](rowsJSON []byte, parse func(*row) Parsed) []Parsed {
 		parsers.Go(func() {
 			var decoded row
 			for index := start; index < min(start+parseChunkSize, len(objects)); index++ {
-				decoded = decodeRow(objects[index], index)
+				decoded = decodeRow(gjson.Parse(objects[index]), index)
 				results[index] = parse(&decoded)
 			}
 		})

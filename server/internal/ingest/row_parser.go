@@ -1,11 +1,14 @@
 package ingest
 
 import (
+	"math"
+	"strconv"
 	"strings"
 	"time"
 	"unicode/utf8"
 
 	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/samber/lo"
 	"github.com/shopspring/decimal"
 
 	"floorsight/server/internal/calendar"
@@ -174,7 +177,7 @@ func (p *rowParser) parseAmount(field string) pgtype.Int8 {
 	return convertToThousandths(amount, p.amountDigitCount)
 }
 
-func (p *rowParser) parseDecimal(field string, maxMagnitude int64, invalidCode string) (decimal.Decimal, bool) {
+func (p *rowParser) parseDecimal(field string, maxMagnitude float64, invalidCode string) (decimal.Decimal, bool) {
 	text := p.row.getCell(field)
 	if text == "" {
 		return decimal.Zero, false
@@ -183,12 +186,12 @@ func (p *rowParser) parseDecimal(field string, maxMagnitude int64, invalidCode s
 		p.rejectRow(invalidCode, field)
 		return decimal.Zero, false
 	}
-	number := decimal.RequireFromString(text)
-	if number.Abs().GreaterThan(decimal.NewFromInt(maxMagnitude)) {
+	// Comparing decimals would allocate, and a float64 is exact enough for the limit.
+	if math.Abs(lo.Must(strconv.ParseFloat(text, 64))) > maxMagnitude {
 		p.rejectRow(codeNumberTooLarge, field)
 		return decimal.Zero, false
 	}
-	return number, true
+	return decimal.RequireFromString(text), true
 }
 
 // isPlainDecimal reports whether text is digits with an optional sign and decimal point.
