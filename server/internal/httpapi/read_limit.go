@@ -7,11 +7,11 @@ import (
 	"golang.org/x/sync/semaphore"
 )
 
-// maxConcurrentReadCount is below the size of the connection pool, so writes find a connection.
-const maxConcurrentReadCount = 10
+// maxConcurrentReadCount is half the connection pool, since some reports use two connections at once.
+const maxConcurrentReadCount = 8
 
 // limitConcurrentReads makes authenticated GET requests wait in their order of arrival. The
-// connection pool serves its waiters at random, which doubles the slowest requests' time under load.
+// connection pool serves its waiters at random, so under load some requests would wait twice as long.
 func limitConcurrentReads(policies routePolicies) StrictMiddlewareFunc {
 	permits := semaphore.NewWeighted(maxConcurrentReadCount)
 	return func(next StrictHandlerFunc, _ string) StrictHandlerFunc {
