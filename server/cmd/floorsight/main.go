@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 	_ "time/tzdata"
@@ -19,7 +20,14 @@ import (
 	"floorsight/server/internal/config"
 )
 
+// defaultGCPercent applies unless GOGC is set. The live heap is only a few megabytes, so at Go's
+// default of 100 the collector runs during almost every report.
+const defaultGCPercent = 400
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	if len(os.Args) != 2 || os.Args[1] != "serve" {
 		fmt.Fprintln(os.Stderr, "usage: floorsight serve")
 		os.Exit(2)

@@ -31,7 +31,7 @@ type Store struct {
 	Name         string
 	TimeZone     calendar.TimeZone
 	Currency     string
-	OpeningHours []OpeningHours `gorm:"serializer:json"`
+	OpeningHours []OpeningHours `gorm:"serializer:jsonv2"`
 	CreatedAt    time.Time
 
 	// The floor plan fields are nil for a store without a plan.
