@@ -22,7 +22,7 @@ import (
 
 // defaultGCPercent applies unless GOGC is set. The live heap is only a few megabytes, so at Go's
 // default of 100 the collector runs during almost every report.
-const defaultGCPercent = 400
+const defaultGCPercent = 250
 
 func main() {
 	if os.Getenv("GOGC") == "" {

@@ -7,7 +7,7 @@ import (
 	"golang.org/x/sync/semaphore"
 )
 
-// maxConcurrentReadCount is half the connection pool, since some reports use two connections at once.
+// maxConcurrentReadCount is half the connection pool, since some reports use several connections at once.
 const maxConcurrentReadCount = 8
 
 // limitConcurrentReads makes authenticated GET requests wait in their order of arrival. The

@@ -47,6 +47,14 @@ func (g *hourGrid) addDay(day rollup.Day, zone calendar.TimeZone, isComplete boo
 	}
 }
 
+func (g *hourGrid) addGrid(other *hourGrid) {
+	for weekday := range g {
+		for hour, cell := range other[weekday] {
+			g[weekday][hour] = g[weekday][hour].Add(cell)
+		}
+	}
+}
+
 func countFinishedHours(zone calendar.TimeZone, date calendar.Date, lastRecordAt, now time.Time) int {
 	localNow := zone.GetLocalTime(now)
 	if localNow.Date != date {

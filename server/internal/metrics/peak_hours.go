@@ -49,25 +49,48 @@ func (s *Service) GetPeakHours(ctx context.Context, scope access.Scope, filter F
 		return PeakHours{}, err
 	}
 	report := PeakHours{Currency: SelectCurrency(stores, filter.Currency)}
-	now, storesByID, hasDailyTotals := s.Now(), indexStores(stores), map[uuid.UUID]bool{}
-	var currencyGrid, otherGrid hourGrid
-	err = rollup.VisitHours(ctx, s.DB, retailstore.ListStoreIDs(stores), filter.Dates, func(day rollup.Day) {
-		store, sums := storesByID[day.StoreID], day.SumUntil(calendar.MinutesPerDay)
-		grid := lo.Ternary(store.Currency == report.Currency.Code, &currencyGrid, &otherGrid)
-		grid.addDay(day, store.TimeZone, sums.CompleteVisitors > 0, now)
-		report.IncompleteDayCount += int(sums.IncompleteDayCount)
-		if day.HasDateOnlyTraffic(store.TimeZone) || day.HasDateOnlyReceipts(store.TimeZone) {
-			hasDailyTotals[store.ID] = true
-		}
+	now := s.Now()
+	chunks, err := rollup.ReadInChunks(stores, func(chunk []retailstore.Store) ([]*hourSums, error) {
+		sums, err := s.sumHours(ctx, chunk, filter.Dates, report.Currency.Code, now)
+		return []*hourSums{sums}, err
 	})
 	if err != nil {
 		return PeakHours{}, err
 	}
+	var currencyGrid, otherGrid hourGrid
+	for _, chunk := range chunks {
+		currencyGrid.addGrid(&chunk.currencyGrid)
+		otherGrid.addGrid(&chunk.otherGrid)
+		report.IncompleteDayCount += chunk.incompleteDayCount
+	}
 
 	report.Hours, report.Cells = trimCells(buildCells(stores, &currencyGrid, &otherGrid, report.Currency.Code))
 	report.LostSales = estimateLostSales(&currencyGrid, report.Currency.Code)
-	report.DailyTotalStoreIDs = lo.Filter(retailstore.ListStoreIDs(stores), func(id uuid.UUID, _ int) bool { return hasDailyTotals[id] })
+	report.DailyTotalStoreIDs = lo.FlatMap(chunks, func(chunk *hourSums, _ int) []uuid.UUID { return chunk.dailyTotalStoreIDs })
 	return report, nil
+}
+
+// hourSums holds the sums of some stores, apart by whether they use the report's currency.
+type hourSums struct {
+	currencyGrid, otherGrid hourGrid
+	incompleteDayCount      int
+	dailyTotalStoreIDs      []uuid.UUID
+}
+
+func (s *Service) sumHours(ctx context.Context, stores []retailstore.Store, dates calendar.Range, currencyCode string, now time.Time) (*hourSums, error) {
+	result, storesByID, hasDailyTotals := &hourSums{}, indexStores(stores), map[uuid.UUID]bool{}
+	storeIDs := retailstore.ListStoreIDs(stores)
+	err := rollup.VisitHours(ctx, s.DB, storeIDs, dates, func(day rollup.Day) {
+		store, sums := storesByID[day.StoreID], day.SumUntil(calendar.MinutesPerDay)
+		grid := lo.Ternary(store.Currency == currencyCode, &result.currencyGrid, &result.otherGrid)
+		grid.addDay(day, store.TimeZone, sums.CompleteVisitors > 0, now)
+		result.incompleteDayCount += int(sums.IncompleteDayCount)
+		if day.HasDateOnlyTraffic(store.TimeZone) || day.HasDateOnlyReceipts(store.TimeZone) {
+			hasDailyTotals[store.ID] = true
+		}
+	})
+	result.dailyTotalStoreIDs = lo.Filter(storeIDs, func(id uuid.UUID, _ int) bool { return hasDailyTotals[id] })
+	return result, err
 }
 
 // buildCells returns all hours of the week. A closed hour without visitors or receipts has no figures.

@@ -32,7 +32,11 @@ func SumBuckets(ctx context.Context, db *gorm.DB, storeIDs []uuid.UUID, buckets 
 	spansByBucket := lo.Map(buckets, func(bucket calendar.Range, _ int) []span {
 		return splitIntoSpans(bucket, storedGranularities)
 	})
-	sumsByPeriod, err := sumPeriods(ctx, db, storeIDs, mergeSpans(lo.Flatten(spansByBucket)), columnsByMetric[metric])
+	mergedSpans := mergeSpans(lo.Flatten(spansByBucket))
+	chunkSums, err := ReadInChunks(storeIDs, func(chunk []uuid.UUID) ([]map[calendar.Range]figure.Sums, error) {
+		sumsByPeriod, err := sumPeriods(ctx, db, chunk, mergedSpans, columnsByMetric[metric])
+		return []map[calendar.Range]figure.Sums{sumsByPeriod}, err
+	})
 	if err != nil {
 		return nil, fmt.Errorf("sum rollups by period: %w", err)
 	}
@@ -40,7 +44,9 @@ func SumBuckets(ctx context.Context, db *gorm.DB, storeIDs []uuid.UUID, buckets 
 	for index, spans := range spansByBucket {
 		for _, span := range spans {
 			for _, period := range span.dates.Split(span.granularity) {
-				results[index] = results[index].Add(sumsByPeriod[period])
+				for _, sumsByPeriod := range chunkSums {
+					results[index] = results[index].Add(sumsByPeriod[period])
+				}
 			}
 		}
 	}

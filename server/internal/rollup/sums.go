@@ -22,6 +22,10 @@ type StoreRange struct {
 
 // SumStores returns the store's sums for each of requests, in the same order.
 func SumStores(ctx context.Context, db *gorm.DB, requests []StoreRange) ([]figure.Sums, error) {
+	return ReadInChunks(requests, func(chunk []StoreRange) ([]figure.Sums, error) { return sumStoreChunk(ctx, db, chunk) })
+}
+
+func sumStoreChunk(ctx context.Context, db *gorm.DB, requests []StoreRange) ([]figure.Sums, error) {
 	results := make([]figure.Sums, len(requests))
 	var index int
 	var sums figure.Sums
@@ -35,7 +39,9 @@ func SumStores(ctx context.Context, db *gorm.DB, requests []StoreRange) ([]figur
 // SumAreas returns the sums by area id for each of requests, in the same order. An area
 // without a record is absent, and ReceiptDayCount covers only the days on which it has one.
 func SumAreas(ctx context.Context, db *gorm.DB, requests []StoreRange) ([]map[uuid.UUID]figure.Sums, error) {
-	return scanAreaSums(buildSumQuery(db.WithContext(ctx), areaTable, "request_index, area_id", requests), len(requests))
+	return ReadInChunks(requests, func(chunk []StoreRange) ([]map[uuid.UUID]figure.Sums, error) {
+		return scanAreaSums(buildSumQuery(db.WithContext(ctx), areaTable, "request_index, area_id", chunk), len(chunk))
+	})
 }
 
 // DayPart selects a store-day from its start until End.
