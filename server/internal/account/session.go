@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"floorsight/server/internal/apperror"
+	"floorsight/server/internal/database"
 )
 
 const sessionLifetime = 90 * 24 * time.Hour
@@ -69,7 +70,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 		return Principal{}, err
 	}
 	var member Member
-	err = s.DB.WithContext(ctx).Scopes(selectDetails).
+	err = database.UsePreparedStatements(s.DB).WithContext(ctx).Scopes(selectDetails).
 		Take(&member, "id = (SELECT member_id FROM sessions WHERE id = ?)", sessionID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Principal{}, errSessionRevoked

@@ -9,6 +9,7 @@ import (
 
 	"floorsight/server/internal/account"
 	"floorsight/server/internal/apikey"
+	"floorsight/server/internal/database"
 	"floorsight/server/internal/event"
 	"floorsight/server/internal/forecast"
 	"floorsight/server/internal/httpapi"
@@ -75,10 +76,11 @@ func createServices(deps dependencies) (handlers *httpapi.Handlers, loops []back
 	handlers.Receipts = &receipt.Service{DB: deps.db}
 	handlers.Forecasts = &forecast.Service{DB: deps.db, Now: deps.Now}
 
-	handlers.Events = &event.Service{DB: deps.db, Now: deps.Now}
-	handlers.Recommendations = &recommendation.Service{DB: deps.db, Now: deps.Now}
+	reportDB := database.UsePreparedStatements(deps.db)
+	handlers.Events = &event.Service{DB: reportDB, Now: deps.Now}
+	handlers.Recommendations = &recommendation.Service{DB: reportDB, Now: deps.Now}
 
-	handlers.Metrics = &metrics.Service{DB: deps.db, Now: deps.Now}
+	handlers.Metrics = &metrics.Service{DB: reportDB, Now: deps.Now}
 
 	return handlers, loops
 }

@@ -8,8 +8,8 @@ import (
 	"gorm.io/gorm/schema"
 )
 
-// jsonSerializer is GORM's JSON serializer with a faster decoder, for columns that every report
-// reads for every store. A field selects it with the tag serializer:jsonv2.
+// jsonSerializer is GORM's JSON serializer with a faster decoder, for columns that one request
+// reads from many rows. A field selects it with the tag serializer:jsonv2.
 type jsonSerializer struct {
 	schema.JSONSerializer
 }

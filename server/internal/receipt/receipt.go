@@ -35,7 +35,7 @@ type Receipt struct {
 	ItemCount        *int
 	AreaID           *uuid.UUID
 	AreaName         *string
-	Lines            []Line `gorm:"serializer:json"`
+	Lines            []Line `gorm:"serializer:jsonv2"`
 	// Clips holds the clips that cover OccurredAt and that the member may play.
 	Clips []media.Clip `gorm:"-"`
 }

@@ -18,7 +18,7 @@ type Area struct {
 	Name    string
 	NameKey string
 	Type    string
-	Rect    Rect `gorm:"serializer:json"`
+	Rect    Rect `gorm:"serializer:jsonv2"`
 }
 
 // NormalizeName returns the key by which names are compared: trimmed, case-folded and in NFKC.
