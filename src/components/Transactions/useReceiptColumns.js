@@ -88,7 +88,7 @@ export function useReceiptColumns({
     {
       key: 'total',
       title: t('transactions.total'),
-      flex: 1.3,
+      flex: isPhone ? 1.6 : 1.3,
       align: 'right',
       renderCell: ({ total, itemCount }) =>
         renderText(format.money(total, currency), {
